@@ -54,10 +54,10 @@
  *
  * @property {(listener: (reason: string) => void) => () => void} onDisconnect
  * Fires once when an established connection is lost, with DISCONNECTED or
- * BLUETOOTH_OFF.
+ * BLUETOOTH_OFF. A failed monitor or command counts as a lost connection.
  *
  * @property {(listener: () => void) => () => void} onBluetoothEnabled
- * Fires when the adapter goes from off to on.
+ * Fires when the adapter goes from off to on, after the first scan or connect.
  */
 
 export class DeviceLinkError extends Error {
