@@ -6,7 +6,7 @@ import { createFakeSensor } from './createFakeSensor';
 
 const FIRMWARE = '1.2.0';
 
-const DEFAULT_NEARBY_DEVICES = [
+export const DEFAULT_NEARBY_DEVICES = [
   { id: 'hall-sensor', name: 'Hall sensor', rssi: -52 },
   { id: 'sensor-7f21', name: 'Sensor 7F21', rssi: -86 },
 ];
