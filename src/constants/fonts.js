@@ -1,0 +1,5 @@
+export const FONTS = {
+  regular: 'RedditSans-Regular',
+  medium: 'RedditSans-Medium',
+  bold: 'RedditSans-Bold',
+};

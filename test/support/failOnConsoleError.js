@@ -1,0 +1,9 @@
+beforeEach(() => {
+  jest.spyOn(console, 'error');
+});
+
+afterEach(() => {
+  const errors = console.error.mock.calls;
+  console.error.mockRestore();
+  expect(errors).toEqual([]);
+});
