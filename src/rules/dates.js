@@ -1,0 +1,54 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+// An "ISO date" is YYYY-MM-DD and a "time of day" is HH:MM. Neither has a time
+// zone. A "timestamp" is milliseconds since the Unix epoch.
+
+export const getIsoDate = timestamp =>
+  formatISO(timestamp, { representation: 'date' });
+
+export const getTimeOfDay = timestamp => lightFormat(timestamp, 'HH:mm');
+
+export const getLocalTimestamp = (isoDate, timeOfDay = '12:00') =>
+  parseISO(`${isoDate}T${timeOfDay}`).getTime();
+
+/** Counts whole months; a month from 31 January ends on February's last day. */
+export const countWholeMonths = (fromTimestamp, toTimestamp) => {
+  const monthCount = differenceInCalendarMonths(toTimestamp, fromTimestamp);
+  const anniversary = addMonths(fromTimestamp, monthCount);
+  return differenceInCalendarDays(toTimestamp, anniversary) < 0
+    ? monthCount - 1
+    : monthCount;
+};
+
+export const getAge = (birthDate, now) => {
+  const monthCount = Math.max(
+    0,
+    countWholeMonths(getLocalTimestamp(birthDate), now),
+  );
+  return { years: Math.floor(monthCount / 12), months: monthCount % 12 };
+};
+
+export const DAYS_PER_MONTH = 30.4375;
+export const DAYS_PER_YEAR = 365.25;
+
+/** Rounds the time between two records to its most readable unit. */
+export const getApproximateSpan = (fromTimestamp, toTimestamp) => {
+  const dayCount = differenceInCalendarDays(toTimestamp, fromTimestamp);
+  if (dayCount < 60) {
+    return { unit: 'days', count: dayCount };
+  }
+  return dayCount < 2 * DAYS_PER_YEAR
+    ? { unit: 'months', count: Math.round(dayCount / DAYS_PER_MONTH) }
+    : { unit: 'years', count: Math.round(dayCount / DAYS_PER_YEAR) };
+};
+
+export const isFutureDate = (isoDate, now) => isoDate > getIsoDate(now);
+
+/** A manual entry is dated `now` for today and local noon for an earlier day. */
+export const getManualEntryTimestamp = (isoDate, now) =>
+  isoDate === getIsoDate(now) ? now : getLocalTimestamp(isoDate);
