@@ -1,0 +1,28 @@
+import { markConnectionLost } from './device/deviceSlice';
+import { reconnectPairedDevice } from './device/deviceThunks';
+import { cancelRun } from './run/runThunks';
+import { refreshSystemLocale } from './settings/settingsThunks';
+
+const handleForeground = () => dispatch => {
+  dispatch(refreshSystemLocale());
+  dispatch(reconnectPairedDevice());
+};
+
+/** Subscribes the store to system events. Returns a function that unsubscribes. */
+export const startLifecycle =
+  () =>
+  (dispatch, _getState, { deviceLink, system }) => {
+    const unsubscribers = [
+      deviceLink.onDisconnect(reason => dispatch(markConnectionLost(reason))),
+      deviceLink.onBluetoothEnabled(() => dispatch(reconnectPairedDevice())),
+      system.onForegroundChange(isForeground =>
+        dispatch(isForeground ? handleForeground() : cancelRun()),
+      ),
+    ];
+    dispatch(reconnectPairedDevice());
+
+    return () => {
+      dispatch(cancelRun());
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+    };
+  };

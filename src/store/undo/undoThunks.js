@@ -1,0 +1,30 @@
+import { deleteMeasurement } from '../../database/measurements';
+import { invalidateTags, TAGS } from '../api';
+import { markUndone } from '../measure/measureSlice';
+import { showNotice, showWriteFailure } from '../notice/noticeSlice';
+import { clearUndo, offerUndo, selectUndoOffer } from './undoSlice';
+
+const revertInsert =
+  measurement =>
+  async (dispatch, _getState, { database }) => {
+    await deleteMeasurement(database, measurement.id);
+    dispatch(markUndone(measurement));
+    dispatch(showNotice({ key: 'notice.measurementRemoved' }));
+  };
+
+export const undoLastWrite = () => async (dispatch, getState) => {
+  const offer = selectUndoOffer(getState());
+  dispatch(clearUndo());
+  // Timers pause in the background, so the clock decides expiry.
+  if (offer === null || Date.now() > offer.expiresAt) {
+    return;
+  }
+
+  try {
+    await dispatch(revertInsert(offer.measurement));
+    dispatch(invalidateTags([TAGS.MEASUREMENTS]));
+  } catch {
+    dispatch(offerUndo(offer));
+    dispatch(showWriteFailure());
+  }
+};
