@@ -1,0 +1,33 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ThemeView, useScheme } from '../context/ThemeContext';
+
+/** A modal layer over a scrim. Android's back button calls `onClose`. */
+const Overlay = ({ isOpen, onClose, label, children }) => {
+  const scheme = useScheme();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      visible={isOpen}
+      onRequestClose={onClose}
+      aria-label={label}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      {/* A modal is a separate root for gestures and colour variables. */}
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <ThemeView scheme={scheme}>
+          <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+            {children}
+          </View>
+        </ThemeView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+export default Overlay;
