@@ -1,0 +1,27 @@
+const { defineConfig } = require('@playwright/test');
+const launchOptions = require('./dev/server/chromiumLaunchOptions');
+
+const PORT = process.env.TEST_PORT ?? '8091';
+const baseURL = `http://127.0.0.1:${PORT}`;
+
+module.exports = defineConfig({
+  testDir: 'test/e2e',
+  outputDir: 'build/test-results',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 90000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    launchOptions,
+    locale: 'en-GB',
+    viewport: { width: 390, height: 844 },
+  },
+  webServer: {
+    command: 'node dev/server/main.js --no-watch',
+    env: { PORT },
+    wait: { stdout: /Tallsprig is running/ },
+    timeout: 300000,
+  },
+});
