@@ -33,7 +33,7 @@ module.exports = {
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.jsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
+      resolver: '<rootDir>/test/support/resolveLikeMetro.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleError.js'],
       transform: { '\\.jsx$': 'babel-jest' },

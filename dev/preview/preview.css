@@ -112,3 +112,12 @@ body {
     background: #f3f4f6;
   }
 }
+
+/* react-native-web ignores snapToInterval. */
+[data-testid='wheel'] {
+  scroll-snap-type: y mandatory;
+}
+
+[data-testid='wheel'] [role='radio'] {
+  scroll-snap-align: center;
+}

@@ -25,7 +25,7 @@ const createRandom = seed => {
 const createMeasurements = (person, { count, now, random }) =>
   Array.from({ length: count }, (_, index) => {
     // Records get denser towards the present, as a habit forms.
-    const yearsAgo = person.years * (index / count) ** 1.7;
+    const yearsAgo = person.years * (index / count) ** 1.25;
     const growthCm = person.rate * (yearsAgo + 0.025 * yearsAgo ** 2);
     const noiseCm = index === 0 ? 0 : (random() - 0.5) * 0.4;
     const heightMm = Math.round((person.cm - growthCm + noiseCm) * 10);

@@ -79,5 +79,6 @@ export const ILLUSTRATION_COLORS = {
 
 export const SHADOWS = {
   card: { boxShadow: '0px 2px 8px rgba(17, 24, 39, 0.07)' },
+  row: { boxShadow: '0px 1px 3px rgba(17, 24, 39, 0.09)' },
   floating: { boxShadow: '0px 8px 22px rgba(17, 24, 39, 0.16)' },
 };

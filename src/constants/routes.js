@@ -3,6 +3,9 @@ export const ROUTES = {
   DEVICE_SETUP: 'DeviceSetup',
   HOME: 'Home',
   PROFILE_EDIT: 'ProfileEdit',
+  PROFILE_DETAIL: 'ProfileDetail',
+  RECORD_EDIT: 'RecordEdit',
+  FAMILY: 'Family',
   MEASURE: 'Measure',
   MANUAL_ENTRY: 'ManualEntry',
 };

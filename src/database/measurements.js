@@ -1,4 +1,4 @@
-import { deleteRow, insertRows } from './statements';
+import { deleteRow, insertRows, updateRow } from './statements';
 
 const TABLE = {
   name: 'measurements',
@@ -16,11 +16,16 @@ const TABLE = {
   ],
 };
 
+const MONTH_MS = 30 * 86400000;
+
 const NEWEST_FIRST = 'ORDER BY measuredAt DESC, sequence DESC';
 const OLDEST_FIRST = 'ORDER BY measuredAt, sequence';
 
 export const insertMeasurements = (executor, measurements) =>
   insertRows(executor, TABLE, measurements);
+
+export const updateMeasurement = (executor, id, changes) =>
+  updateRow(executor, TABLE, id, changes);
 
 export const deleteMeasurement = (executor, id) =>
   deleteRow(executor, TABLE, id);
@@ -45,11 +50,51 @@ export const findPreviousMeasurement = async (
   return row ?? null;
 };
 
-export const listLatestMeasurements = (executor, profileId, limit) =>
+/**
+ * Returns, newest first, the last 12 records and one for each of the 12 months
+ * before the latest: a year's trend from at most 24 index lookups.
+ */
+export const listRecentMeasurements = (executor, profileId) =>
   executor.execute(
-    `SELECT * FROM measurements WHERE profileId = ? ${NEWEST_FIRST} LIMIT ?`,
-    [profileId, limit],
+    `WITH RECURSIVE cutoffs (cutoff) AS (
+       SELECT (SELECT max(measuredAt) FROM measurements WHERE profileId = ?1) - ?2
+       UNION ALL SELECT cutoff - ?2 FROM cutoffs LIMIT 12
+     )
+     SELECT profileId, heightCm, measuredAt FROM measurements WHERE sequence IN (
+       SELECT (
+         SELECT sequence FROM measurements
+         WHERE profileId = ?1 AND measuredAt <= cutoff ${NEWEST_FIRST} LIMIT 1
+       ) FROM cutoffs
+       UNION SELECT * FROM (
+         SELECT sequence FROM measurements
+         WHERE profileId = ?1 ${NEWEST_FIRST} LIMIT 12
+       )
+     ) ${NEWEST_FIRST}`,
+    [profileId, MONTH_MS],
   );
 
 export const listAllMeasurements = executor =>
   executor.execute(`SELECT * FROM measurements ${OLDEST_FIRST}`);
+
+export const listHistory = (executor, profileId) =>
+  executor.execute(
+    `SELECT id, heightCm, measuredAt, source, editedAt FROM measurements
+     WHERE profileId = ? ${OLDEST_FIRST}`,
+    [profileId],
+  );
+
+/** Reads only columns that the index covers. */
+export const listHeights = (executor, profileId) =>
+  executor.execute(
+    `SELECT heightCm, measuredAt FROM measurements
+     WHERE profileId = ? ${OLDEST_FIRST}`,
+    [profileId],
+  );
+
+/** Returns { [profileId]: count }, without profiles that have no records. */
+export const countMeasurementsByProfile = async executor => {
+  const rows = await executor.execute(
+    'SELECT profileId, count(*) AS count FROM measurements GROUP BY profileId',
+  );
+  return Object.fromEntries(rows.map(row => [row.profileId, row.count]));
+};

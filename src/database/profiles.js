@@ -1,4 +1,4 @@
-import { insertRows, updateRow } from './statements';
+import { deleteRow, insertRows, updateRow } from './statements';
 
 const TABLE = {
   name: 'profiles',
@@ -26,3 +26,6 @@ export const insertProfiles = (executor, profiles) =>
 
 export const updateProfile = (executor, id, changes) =>
   updateRow(executor, TABLE, id, changes);
+
+/** Foreign keys delete its measurements and unlink its reminders atomically. */
+export const deleteProfile = (executor, id) => deleteRow(executor, TABLE, id);

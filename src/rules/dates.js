@@ -52,3 +52,11 @@ export const isFutureDate = (isoDate, now) => isoDate > getIsoDate(now);
 /** A manual entry is dated `now` for today and local noon for an earlier day. */
 export const getManualEntryTimestamp = (isoDate, now) =>
   isoDate === getIsoDate(now) ? now : getLocalTimestamp(isoDate);
+
+export const splitTimeOfDay = timeOfDay => {
+  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  return { hours, minutes };
+};
+
+export const joinTimeOfDay = ({ hours, minutes }) =>
+  [hours, minutes].map(part => String(part).padStart(2, '0')).join(':');

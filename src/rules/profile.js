@@ -2,6 +2,7 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { PROFILE_COLORS } from '../constants/palette';
 
+const SHORT_NAME_LENGTH = 9;
 const INVISIBLE_ONLY_PATTERN = /^[\s\u200B-\u200F\u2060\u3164]*$/;
 
 export const normalizeName = text =>
@@ -20,6 +21,13 @@ export const getNameError = text => {
 export const getInitial = name => {
   const [firstGrapheme = ''] = splitGraphemes(name.trim());
   return firstGrapheme.toUpperCase();
+};
+
+export const truncateName = name => {
+  const graphemes = [...splitGraphemes(name)];
+  return graphemes.length > SHORT_NAME_LENGTH
+    ? `${graphemes.slice(0, SHORT_NAME_LENGTH - 1).join('')}…`
+    : name;
 };
 
 /** Returns the first of the least used colours. */

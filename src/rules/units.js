@@ -1,4 +1,6 @@
-export const TENTHS_PER_FOOT = 120;
+export const CM_PER_INCH = 2.54;
+
+const TENTHS_PER_FOOT = 120;
 
 export const convertCmToMm = centimetres => Math.round(centimetres * 10);
 

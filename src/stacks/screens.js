@@ -4,6 +4,7 @@ import { ROUTES } from '../constants/routes';
 
 export const TAB_SCREENS = {
   [ROUTES.HOME]: () => require('../screens/home/Home'),
+  [ROUTES.FAMILY]: () => require('../screens/family/FamilyGraph'),
 };
 
 export const DARK_SCREENS = {
@@ -15,4 +16,6 @@ export const PUSHED_SCREENS = {
   [ROUTES.WELCOME]: () => require('../screens/welcome/Welcome'),
   [ROUTES.DEVICE_SETUP]: () => require('../screens/device/DeviceSetup'),
   [ROUTES.PROFILE_EDIT]: () => require('../screens/profile/ProfileEdit'),
+  [ROUTES.PROFILE_DETAIL]: () => require('../screens/profile/ProfileDetail'),
+  [ROUTES.RECORD_EDIT]: () => require('../screens/profile/RecordEdit'),
 };

@@ -1,13 +1,16 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { listLatestMeasurements } from '../database/measurements';
+import {
+  countMeasurementsByProfile,
+  listHeights,
+  listHistory,
+  listRecentMeasurements,
+} from '../database/measurements';
 import { listProfiles } from '../database/profiles';
 
 export const TAGS = {
   PROFILES: 'profiles',
   MEASUREMENTS: 'measurements',
 };
-
-const RECENT_MEASUREMENT_COUNT = 12;
 
 const defineQuery = (build, providesTags, read) =>
   build.query({
@@ -24,7 +27,7 @@ const defineQuery = (build, providesTags, read) =>
 const readForEachProfile = async (database, read) => {
   const profiles = await listProfiles(database);
   const entries = await Promise.all(
-    profiles.map(async ({ id }) => [id, await read(id)]),
+    profiles.map(async ({ id }) => [id, await read(database, id)]),
   );
   return Object.fromEntries(entries);
 };
@@ -32,17 +35,47 @@ const readForEachProfile = async (database, read) => {
 /** Caches database reads. Thunks write, then invalidate the affected TAGS. */
 export const api = createApi({
   baseQuery: fakeBaseQuery(),
+  // A history is freed when its screen closes.
+  keepUnusedDataFor: 0,
   tagTypes: Object.values(TAGS),
   endpoints: build => ({
     getProfiles: defineQuery(build, [TAGS.PROFILES], listProfiles),
     getRecentMeasurements: defineQuery(build, [TAGS.MEASUREMENTS], database =>
-      readForEachProfile(database, id =>
-        listLatestMeasurements(database, id, RECENT_MEASUREMENT_COUNT),
-      ),
+      readForEachProfile(database, listRecentMeasurements),
+    ),
+    getHistory: defineQuery(build, [TAGS.MEASUREMENTS], listHistory),
+    getFamilyHeights: defineQuery(build, [TAGS.MEASUREMENTS], database =>
+      readForEachProfile(database, listHeights),
+    ),
+    getRecordCounts: defineQuery(
+      build,
+      [TAGS.MEASUREMENTS],
+      countMeasurementsByProfile,
     ),
   }),
 });
 
 export const { invalidateTags } = api.util;
 
-export const { useGetProfilesQuery, useGetRecentMeasurementsQuery } = api;
+// These stay subscribed from start-up, so their selectors always have data.
+export const PRELOADED_ENDPOINTS = [
+  api.endpoints.getProfiles,
+  api.endpoints.getRecentMeasurements,
+];
+
+const createDataSelector = endpoint => {
+  const selectEntry = endpoint.select();
+  return state => selectEntry(state).data;
+};
+
+export const selectProfiles = createDataSelector(api.endpoints.getProfiles);
+
+export const selectRecentMeasurements = createDataSelector(
+  api.endpoints.getRecentMeasurements,
+);
+
+export const {
+  useGetFamilyHeightsQuery,
+  useGetHistoryQuery,
+  useGetRecordCountsQuery,
+} = api;

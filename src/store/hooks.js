@@ -1,18 +1,19 @@
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
-import { useGetProfilesQuery, useGetRecentMeasurementsQuery } from './api';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectProfiles, selectRecentMeasurements } from './api';
 import { showWriteFailure } from './notice/noticeSlice';
 
 const NO_MEASUREMENTS = [];
 
-export const useProfiles = () => useGetProfilesQuery().data;
+export const useProfiles = () => useSelector(selectProfiles);
 
 export const useProfile = profileId =>
   useProfiles().find(profile => profile.id === profileId) ?? null;
 
 /** Returns the profile's last few measurements, newest first. */
 export const useRecentMeasurements = profileId =>
-  useGetRecentMeasurementsQuery().data[profileId] ?? NO_MEASUREMENTS;
+  useSelector(state => selectRecentMeasurements(state)[profileId]) ??
+  NO_MEASUREMENTS;
 
 /**
  * Returns a dispatch function for thunks that write to the database. It shows a

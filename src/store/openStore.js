@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { findPairedDevice } from '../database/devices';
 import { prepareDatabase } from '../database/prepareDatabase';
 import { readSettings } from '../database/settings';
-import { api } from './api';
+import { api, PRELOADED_ENDPOINTS } from './api';
 import { deviceSlice, setPairedDevice } from './device/deviceSlice';
 import { measureSlice } from './measure/measureSlice';
 import { noticeSlice } from './notice/noticeSlice';
@@ -20,12 +20,6 @@ const SLICES = [
   runSlice,
   settingsSlice,
   undoSlice,
-];
-
-// These stay subscribed, so their hooks have data on a screen's first render.
-const PRELOADED_ENDPOINTS = [
-  api.endpoints.getProfiles,
-  api.endpoints.getRecentMeasurements,
 ];
 
 const createStore = extraArgument =>

@@ -2,7 +2,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { LANGUAGES } from '../localization/languages';
-import { getAge } from '../rules/dates';
+import { getAge, getLocalTimestamp } from '../rules/dates';
+
+// No time zone changed its offset in the week that starts on this day.
+const REFERENCE_SUNDAY = '2023-01-08';
 
 export const createDateFormatter = (t, language, { uses24HourClock }) => {
   const options = { locale: LANGUAGES[language].dateLocale };
@@ -13,6 +16,9 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
 
   const formatTime = timestamp =>
     formatDate(timestamp, uses24HourClock ? 'time24' : 'time12');
+
+  const formatTimeOfDay = timeOfDay =>
+    formatTime(getLocalTimestamp(REFERENCE_SUNDAY, timeOfDay));
 
   /** Omits the year when it is the current one. */
   const formatShortDate = timestamp =>
@@ -60,5 +66,6 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
     formatRelativeLongDate,
     formatShortDate,
     formatTime,
+    formatTimeOfDay,
   };
 };

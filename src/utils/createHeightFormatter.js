@@ -54,6 +54,12 @@ export const createHeightFormatter = (t, unit) => {
     return `${change > 0 ? '+' : ''}${formatLength(change)}`;
   };
 
+  /** @param {number} length In the display unit: cm or inches. */
+  const formatHeightTick = length =>
+    isMetric
+      ? String(length)
+      : `${Math.floor(length / 12)}′ ${length % 12}″`.replace('.', decimalMark);
+
   const formatLimit = limitMm =>
     isMetric
       ? `${convertMmToCm(limitMm)} ${symbols.cm}`
@@ -68,6 +74,7 @@ export const createHeightFormatter = (t, unit) => {
     unit,
     formatChange,
     formatHeight,
+    formatHeightTick,
     formatRange,
     getHeightInput,
     getHeightParts,

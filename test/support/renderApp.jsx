@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { createTestStandIns } from './createTestStandIns';
 import { createHousehold } from './fixtures';
@@ -47,3 +53,8 @@ export const expectText = text =>
 
 export const expectNoText = text =>
   expect(screen.queryAllByText(text)).toHaveLength(0);
+
+export const pickWheelItem = (wheelLabel, name) =>
+  runAndFlush(() =>
+    fireEvent.press(within(screen.getByLabelText(wheelLabel)).getByText(name)),
+  );

@@ -11,7 +11,13 @@ import Field from './Field';
 import PickerButton from './PickerButton';
 
 /** The form value is an ISO date that is not in the future, or null. */
-const DateField = ({ name, label, hint, isOptional = false }) => {
+const DateField = ({
+  name,
+  label,
+  hint,
+  dependentField,
+  isOptional = false,
+}) => {
   const { t } = useTranslation();
   const { formatRelativeLongDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -23,7 +29,7 @@ const DateField = ({ name, label, hint, isOptional = false }) => {
 
   const { field, fieldState } = useController({
     name,
-    rules: { validate: validateDate },
+    rules: { validate: validateDate, deps: dependentField },
   });
   const isEmpty = field.value === null;
 

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -13,6 +12,7 @@ const FILL_PARENT = { flex: 1 };
 /**
  * A form screen: Save stays above the keyboard, submits once, and goes back;
  * leaving with unsaved edits asks first.
+ * @param form The result of useFormPage.
  * @param {(values: object) => Promise<boolean>} onSave Resolves to true if saved.
  */
 const FormPage = ({
@@ -20,22 +20,13 @@ const FormPage = ({
   form,
   onSave,
   isSaveVisible = true,
-  isGuarded = true,
+
   children,
 }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const [isSaved, setIsSaved] = useState(false);
   // A ref, because a second tap can arrive before the next render.
   const isSubmitLocked = useRef(false);
-
-  // Runs after the render that switches DiscardGuard off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   const handleSave = form.handleSubmit(async values => {
     if (isSubmitLocked.current) {
@@ -43,13 +34,13 @@ const FormPage = ({
     }
     isSubmitLocked.current = true;
     if (await onSave(values)) {
-      setIsSaved(true);
+      form.closePage();
     } else {
       isSubmitLocked.current = false;
     }
   });
 
-  const hasUnsavedEdits = isGuarded && isDirty && !isSaved;
+  const hasUnsavedEdits = isDirty && !form.isClosed;
 
   return (
     <Page>

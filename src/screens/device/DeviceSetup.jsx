@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import FormPage from '../../components/form/FormPage';
+import { useFormPage } from '../../components/form/useFormPage';
 import { MOUNT_RANGE_MM } from '../../constants/limits';
 import { useFormatter } from '../../context/FormatterContext';
 import { resolveEditedHeightCm } from '../../rules/heightInput';
@@ -31,9 +31,7 @@ const DeviceSetup = () => {
   const [device, setDevice] = useState(paired);
   const knownHeightCm = device?.mountHeightCm ?? null;
 
-  const form = useForm({
-    defaultValues: { mountHeight: getHeightInput(knownHeightCm) },
-  });
+  const form = useFormPage({ mountHeight: getHeightInput(knownHeightCm) });
   const mountHeightCm = resolveEditedHeightCm({
     input: form.watch('mountHeight'),
     storedInput: getHeightInput(knownHeightCm),

@@ -39,13 +39,7 @@ const Home = ({ navigation }) => {
         />
       ) : null}
       {profiles.map(profile => (
-        <ProfileCard
-          key={profile.id}
-          profile={profile}
-          onPress={() =>
-            navigation.navigate(ROUTES.PROFILE_EDIT, { profileId: profile.id })
-          }
-        />
+        <ProfileCard key={profile.id} profile={profile} />
       ))}
     </TabPage>
   );

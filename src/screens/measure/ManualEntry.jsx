@@ -1,4 +1,3 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -7,6 +6,7 @@ import Card from '../../components/Card';
 import DateField from '../../components/form/DateField';
 import FormPage from '../../components/form/FormPage';
 import HeightField from '../../components/form/HeightField';
+import { useFormPage } from '../../components/form/useFormPage';
 import { HEIGHT_RANGE_MM } from '../../constants/limits';
 import { useFormatter } from '../../context/FormatterContext';
 import { getIsoDate } from '../../rules/dates';
@@ -20,11 +20,9 @@ const ManualEntry = ({ route }) => {
   const { getHeightInput } = useFormatter();
   const profile = useProfile(route.params.profileId);
 
-  const form = useForm({
-    defaultValues: {
-      height: getHeightInput(null),
-      date: getIsoDate(Date.now()),
-    },
+  const form = useFormPage({
+    height: getHeightInput(null),
+    date: getIsoDate(Date.now()),
   });
 
   const handleSave = ({ height, date }) => {

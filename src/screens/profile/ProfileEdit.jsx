@@ -1,13 +1,15 @@
-import { useForm } from 'react-hook-form';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import DateField from '../../components/form/DateField';
 import FormPage from '../../components/form/FormPage';
 import SegmentedField from '../../components/form/SegmentedField';
+import { useFormPage } from '../../components/form/useFormPage';
 import { pickProfileColor } from '../../rules/profile';
 import { useProfile, useProfiles, useWriteDispatch } from '../../store/hooks';
-import { saveProfile } from '../../store/profiles/profileThunks';
+import { removeProfile, saveProfile } from '../../store/profiles/profileThunks';
 import ColorField from './components/ColorField';
+import DeleteProfileButton from './components/DeleteProfileButton';
 import NameField from './components/NameField';
 
 const ProfileEdit = ({ route }) => {
@@ -17,15 +19,19 @@ const ProfileEdit = ({ route }) => {
   const profile = useProfile(profileId);
   const profiles = useProfiles();
 
-  const form = useForm({
-    defaultValues: {
-      name: profile?.name ?? '',
-      isChild: profile?.isChild ?? true,
-      birthDate: profile?.birthDate ?? null,
-      sex: profile?.sex ?? null,
-      color: profile?.color ?? pickProfileColor(profiles),
-    },
+  const form = useFormPage({
+    name: profile?.name ?? '',
+    isChild: profile?.isChild ?? true,
+    birthDate: profile?.birthDate ?? null,
+    sex: profile?.sex ?? null,
+    color: profile?.color ?? pickProfileColor(profiles),
   });
+
+  const handleDelete = async () => {
+    if (await dispatchWrite(removeProfile(profileId))) {
+      form.closePage(StackActions.popToTop());
+    }
+  };
 
   return (
     <FormPage
@@ -59,6 +65,9 @@ const ProfileEdit = ({ route }) => {
         />
         <ColorField />
       </Card>
+      {profile ? (
+        <DeleteProfileButton profile={profile} onConfirm={handleDelete} />
+      ) : null}
     </FormPage>
   );
 };

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { faHouse, faRulerVertical } from '../../constants/icons';
+import { faChartLine, faHouse, faRulerVertical } from '../../constants/icons';
 import { SHADOWS } from '../../constants/palette';
 import { ROUTES } from '../../constants/routes';
 
-const LEFT_TABS = [{ route: ROUTES.HOME, icon: faHouse, labelKey: 'tab.home' }];
+const LEFT_TABS = [
+  { route: ROUTES.HOME, icon: faHouse, labelKey: 'tab.home' },
+  { route: ROUTES.FAMILY, icon: faChartLine, labelKey: 'tab.family' },
+];
 
 const RIGHT_TABS = [];
 

@@ -1,7 +1,12 @@
 import { v4 as createUuid } from 'uuid';
-import { insertProfiles, updateProfile } from '../../database/profiles';
+import {
+  deleteProfile,
+  insertProfiles,
+  updateProfile,
+} from '../../database/profiles';
 import { normalizeName } from '../../rules/profile';
 import { invalidateTags, TAGS } from '../api';
+import { clearUndo } from '../undo/undoSlice';
 
 /** Updates the profile `id`, or creates one when `id` is undefined. */
 export const saveProfile =
@@ -21,4 +26,12 @@ export const saveProfile =
       await updateProfile(database, id, fields);
     }
     dispatch(invalidateTags([TAGS.PROFILES]));
+  };
+
+export const removeProfile =
+  id =>
+  async (dispatch, _getState, { database }) => {
+    await deleteProfile(database, id);
+    dispatch(clearUndo());
+    dispatch(invalidateTags(Object.values(TAGS)));
   };

@@ -1,4 +1,7 @@
-import { deleteMeasurement } from '../../database/measurements';
+import {
+  deleteMeasurement,
+  insertMeasurements,
+} from '../../database/measurements';
 import { invalidateTags, TAGS } from '../api';
 import { markUndone } from '../measure/measureSlice';
 import { showNotice, showWriteFailure } from '../notice/noticeSlice';
@@ -12,6 +15,13 @@ const revertInsert =
     dispatch(showNotice({ key: 'notice.measurementRemoved' }));
   };
 
+const revertDelete =
+  measurement =>
+  (_dispatch, _getState, { database }) =>
+    insertMeasurements(database, [measurement]);
+
+const REVERT_THUNKS = { insert: revertInsert, delete: revertDelete };
+
 export const undoLastWrite = () => async (dispatch, getState) => {
   const offer = selectUndoOffer(getState());
   dispatch(clearUndo());
@@ -21,7 +31,7 @@ export const undoLastWrite = () => async (dispatch, getState) => {
   }
 
   try {
-    await dispatch(revertInsert(offer.measurement));
+    await dispatch(REVERT_THUNKS[offer.operation](offer.measurement));
     dispatch(invalidateTags([TAGS.MEASUREMENTS]));
   } catch {
     dispatch(offerUndo(offer));

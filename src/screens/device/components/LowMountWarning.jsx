@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import { useFormatter } from '../../../context/FormatterContext';
-import { useGetRecentMeasurementsQuery } from '../../../store/api';
+import { selectRecentMeasurements } from '../../../store/api';
 import { useProfile } from '../../../store/hooks';
 
 const LowMountWarning = ({ mountHeightCm }) => {
   const { t } = useTranslation();
   const { formatHeight } = useFormatter();
-  const { data: measurementsByProfile } = useGetRecentMeasurementsQuery();
+  const measurementsByProfile = useSelector(selectRecentMeasurements);
   const [tallest] = Object.values(measurementsByProfile)
     .flatMap(measurements => measurements.slice(0, 1))
     .sort((a, b) => b.heightCm - a.heightCm);
