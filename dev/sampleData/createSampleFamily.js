@@ -68,6 +68,11 @@ export const createSampleFamily = ({
       name: 'Hall sensor',
       mountHeightCm: MOUNT_HEIGHT_CM,
     },
+    reminders: [
+      { time: '19:00', weekdays: [1, 4], profileId: 'mina' },
+      { time: '08:30', weekdays: [6], profileId: null },
+      { time: '20:15', weekdays: [0], profileId: 'theo', enabled: false },
+    ],
     settings: { onboardingDone: true },
   };
 };

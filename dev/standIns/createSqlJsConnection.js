@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../../src/utils/createTaskQueue';
+
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM)/i;
 const CONNECTION_PRAGMA_PATTERN = /^PRAGMA (foreign_keys|secure_delete) =/;
 
@@ -21,17 +23,11 @@ const assertSupportedCall = (sql, params) => {
 export const createSqlJsConnection = (SQL, { bytes, onWrite = () => {} }) => {
   let database = new SQL.Database(bytes);
   const connectionPragmas = new Set();
-  let queue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let isInTransaction = false;
   let writeCount = 0;
   let shouldFailWrite = () => false;
   let shouldFailReads = false;
-
-  const enqueueTask = task => {
-    const result = queue.then(task);
-    queue = result.catch(() => {});
-    return result;
-  };
 
   const applyFaults = sql => {
     if (WRITE_PATTERN.test(sql)) {

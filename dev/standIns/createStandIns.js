@@ -1,5 +1,6 @@
 import { createDatabaseOpener } from '../../src/services/database/createDatabaseOpener';
 import { createFakeDeviceLink } from './createFakeDeviceLink';
+import { createFakeScheduler } from './createFakeScheduler';
 import { createFakeSystem } from './createFakeSystem';
 import { createSqlJsConnection } from './createSqlJsConnection';
 import { readStoredData, writeStoredData } from './storedData';
@@ -8,6 +9,7 @@ import { readStoredData, writeStoredData } from './storedData';
 export const createStandIns = (SQL, options = {}) => {
   const sqlite = createSqlJsConnection(SQL, options);
   const device = createFakeDeviceLink(options);
+  const reminders = createFakeScheduler();
   const system = createFakeSystem(options);
 
   const openDatabase = createDatabaseOpener({
@@ -31,6 +33,7 @@ export const createStandIns = (SQL, options = {}) => {
       deviceLink: device.deviceLink,
       openDatabase,
       readLocale: system.readLocale,
+      reminderScheduler: reminders.scheduler,
       system: system.system,
     },
     controls: {
@@ -38,6 +41,7 @@ export const createStandIns = (SQL, options = {}) => {
       dump: async () => readStoredData(await openDatabase()),
       database: sqlite.controls,
       device: device.controls,
+      reminders: reminders.controls,
       system: system.controls,
     },
   };

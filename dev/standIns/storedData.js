@@ -11,6 +11,7 @@ import {
 } from '../../src/database/measurements';
 import { prepareDatabase } from '../../src/database/prepareDatabase';
 import { insertProfiles, listProfiles } from '../../src/database/profiles';
+import { insertReminders, listReminders } from '../../src/database/reminders';
 import { readSettings, updateSettings } from '../../src/database/settings';
 
 const COLORS = Object.values(PROFILE_COLORS);
@@ -43,6 +44,13 @@ const encodeMeasurement = measurement => ({
   ...encodeRecord(measurement),
 });
 
+const encodeReminder = reminder => ({
+  id: createUuid(),
+  enabled: true,
+  scheduledIds: [],
+  ...reminder,
+});
+
 const encodeDevice = device => ({
   id: 'hall-sensor',
   name: 'Hall sensor',
@@ -51,11 +59,13 @@ const encodeDevice = device => ({
 
 /** Fills an empty database, defaulting omitted fields. Returns the device. */
 export const writeStoredData = async (database, data) => {
-  const { profiles = [], measurements = [], device, settings } = data;
+  const { profiles = [], measurements = [], reminders = [] } = data;
+  const { device, settings } = data;
   await prepareDatabase(database);
   return database.transaction(async tx => {
     await insertProfiles(tx, profiles.map(encodeProfile));
     await insertMeasurements(tx, measurements.map(encodeMeasurement));
+    await insertReminders(tx, reminders.map(encodeReminder));
     await updateSettings(tx, encodeRecord({ unit: 'cm', ...settings }));
     if (device) {
       await replacePairedDevice(tx, encodeDevice(device));
@@ -71,6 +81,7 @@ export const readStoredData = database =>
       profiles: (await listProfiles(tx)).map(decodeRecord),
       measurements: (await listAllMeasurements(tx)).map(decodeRecord),
       device: device && decodeRecord(device),
+      reminders: await listReminders(tx),
       settings: decodeRecord(await readSettings(tx)),
     };
   });

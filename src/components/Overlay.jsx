@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,10 +8,12 @@ import { ThemeView, useScheme } from '../context/ThemeContext';
 const Overlay = ({ isOpen, onClose, label, children }) => {
   const scheme = useScheme();
   const isMotionReduced = useReducedMotion();
+  // A notification can open Measure over a screen whose modal is showing.
+  const isVisible = useIsFocused() && isOpen;
 
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={onClose}
       aria-label={label}
       animationType={isMotionReduced ? 'none' : 'fade'}

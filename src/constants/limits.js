@@ -12,3 +12,6 @@ export const CALIBRATION_TOLERANCE_MM = 50;
 
 export const LOW_BATTERY_PERCENT = 15;
 export const MAX_NAME_LENGTH = 30;
+
+// Android's limit; iOS allows 64.
+export const MAX_NOTIFICATION_COUNT = 50;

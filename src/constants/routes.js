@@ -6,6 +6,8 @@ export const ROUTES = {
   PROFILE_DETAIL: 'ProfileDetail',
   RECORD_EDIT: 'RecordEdit',
   FAMILY: 'Family',
+  REMINDERS: 'Reminders',
+  REMINDER_EDIT: 'ReminderEdit',
   MEASURE: 'Measure',
   MANUAL_ENTRY: 'ManualEntry',
 };

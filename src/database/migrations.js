@@ -53,7 +53,6 @@ export const MIGRATIONS = [
       unit TEXT NOT NULL DEFAULT 'cm' CHECK (unit IN ('cm', 'ftin')),
       language TEXT NOT NULL DEFAULT 'system',
       onboardingDone INTEGER NOT NULL DEFAULT 0,
-      notificationPermissionRequested INTEGER NOT NULL DEFAULT 0,
       lastExportAt INTEGER
     )`,
     'INSERT INTO settings (id) VALUES (1)',

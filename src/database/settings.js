@@ -4,13 +4,7 @@ const SETTINGS_ROW_ID = 1;
 
 const TABLE = {
   name: 'settings',
-  columns: [
-    'unit',
-    'language',
-    'onboardingDone',
-    'notificationPermissionRequested',
-    'lastExportAt',
-  ],
+  columns: ['unit', 'language', 'onboardingDone', 'lastExportAt'],
 };
 
 export const readSettings = async executor => {
@@ -20,7 +14,6 @@ export const readSettings = async executor => {
   return {
     ...row,
     onboardingDone: row.onboardingDone === 1,
-    notificationPermissionRequested: row.notificationPermissionRequested === 1,
   };
 };
 

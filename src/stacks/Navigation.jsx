@@ -1,6 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 import { ROUTES } from '../constants/routes';
@@ -10,6 +14,7 @@ import DarkLayout from './components/DarkLayout';
 import NoticeToast from './components/NoticeToast';
 import TabLayout from './components/TabLayout';
 import { DARK_SCREENS, PUSHED_SCREENS, TAB_SCREENS } from './screens';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -30,6 +35,10 @@ const Navigation = () => {
   const { pageTop } = useColors();
   const isMotionReduced = useReducedMotion();
   const { onboardingDone } = selectSettings(store.getState());
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+
+  useReminderNavigation(navigationRef, isReady);
 
   const theme = useMemo(
     () => ({
@@ -40,7 +49,12 @@ const Navigation = () => {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         initialRouteName={onboardingDone ? ROUTES.HOME : ROUTES.WELCOME}
         screenOptions={{

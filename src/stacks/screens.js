@@ -5,6 +5,7 @@ import { ROUTES } from '../constants/routes';
 export const TAB_SCREENS = {
   [ROUTES.HOME]: () => require('../screens/home/Home'),
   [ROUTES.FAMILY]: () => require('../screens/family/FamilyGraph'),
+  [ROUTES.REMINDERS]: () => require('../screens/reminders/Reminders'),
 };
 
 export const DARK_SCREENS = {
@@ -18,4 +19,5 @@ export const PUSHED_SCREENS = {
   [ROUTES.PROFILE_EDIT]: () => require('../screens/profile/ProfileEdit'),
   [ROUTES.PROFILE_DETAIL]: () => require('../screens/profile/ProfileDetail'),
   [ROUTES.RECORD_EDIT]: () => require('../screens/profile/RecordEdit'),
+  [ROUTES.REMINDER_EDIT]: () => require('../screens/reminders/ReminderEdit'),
 };

@@ -6,10 +6,12 @@ import {
   listRecentMeasurements,
 } from '../database/measurements';
 import { listProfiles } from '../database/profiles';
+import { listReminders } from '../database/reminders';
 
 export const TAGS = {
   PROFILES: 'profiles',
   MEASUREMENTS: 'measurements',
+  REMINDERS: 'reminders',
 };
 
 const defineQuery = (build, providesTags, read) =>
@@ -43,6 +45,7 @@ export const api = createApi({
     getRecentMeasurements: defineQuery(build, [TAGS.MEASUREMENTS], database =>
       readForEachProfile(database, listRecentMeasurements),
     ),
+    getReminders: defineQuery(build, [TAGS.REMINDERS], listReminders),
     getHistory: defineQuery(build, [TAGS.MEASUREMENTS], listHistory),
     getFamilyHeights: defineQuery(build, [TAGS.MEASUREMENTS], database =>
       readForEachProfile(database, listHeights),
@@ -60,6 +63,7 @@ export const { invalidateTags } = api.util;
 // These stay subscribed from start-up, so their selectors always have data.
 export const PRELOADED_ENDPOINTS = [
   api.endpoints.getProfiles,
+  api.endpoints.getReminders,
   api.endpoints.getRecentMeasurements,
 ];
 
@@ -69,6 +73,8 @@ const createDataSelector = endpoint => {
 };
 
 export const selectProfiles = createDataSelector(api.endpoints.getProfiles);
+
+export const selectReminders = createDataSelector(api.endpoints.getReminders);
 
 export const selectRecentMeasurements = createDataSelector(
   api.endpoints.getRecentMeasurements,

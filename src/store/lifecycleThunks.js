@@ -1,11 +1,13 @@
 import { markConnectionLost } from './device/deviceSlice';
 import { reconnectPairedDevice } from './device/deviceThunks';
+import { syncNotifications } from './reminders/syncNotifications';
 import { cancelRun } from './run/runThunks';
 import { refreshSystemLocale } from './settings/settingsThunks';
 
 const handleForeground = () => dispatch => {
   dispatch(refreshSystemLocale());
   dispatch(reconnectPairedDevice());
+  dispatch(syncNotifications());
 };
 
 /** Subscribes the store to system events. Returns a function that unsubscribes. */
@@ -20,6 +22,7 @@ export const startLifecycle =
       ),
     ];
     dispatch(reconnectPairedDevice());
+    dispatch(syncNotifications());
 
     return () => {
       dispatch(cancelRun());

@@ -2,10 +2,12 @@ import { configureStore } from '@reduxjs/toolkit';
 import { findPairedDevice } from '../database/devices';
 import { prepareDatabase } from '../database/prepareDatabase';
 import { readSettings } from '../database/settings';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { api, PRELOADED_ENDPOINTS } from './api';
 import { deviceSlice, setPairedDevice } from './device/deviceSlice';
 import { measureSlice } from './measure/measureSlice';
 import { noticeSlice } from './notice/noticeSlice';
+import { remindersSlice } from './reminders/remindersSlice';
 import { createRunController } from './run/createRunController';
 import { runSlice } from './run/runSlice';
 import { setSettings, settingsSlice } from './settings/settingsSlice';
@@ -17,6 +19,7 @@ const SLICES = [
   deviceSlice,
   measureSlice,
   noticeSlice,
+  remindersSlice,
   runSlice,
   settingsSlice,
   undoSlice,
@@ -48,6 +51,7 @@ export const openStore = async (services, i18n) => {
     ...services,
     database,
     i18n,
+    enqueueNotificationSync: createTaskQueue(),
     runController: createRunController(services.deviceLink),
   });
   store.dispatch(setSettings(await readSettings(database)));

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -20,6 +21,9 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
   const formatTimeOfDay = timeOfDay =>
     formatTime(getLocalTimestamp(REFERENCE_SUNDAY, timeOfDay));
 
+  const formatWeekday = (weekday, style) =>
+    formatDate(addDays(getLocalTimestamp(REFERENCE_SUNDAY), weekday), style);
+
   /** Omits the year when it is the current one. */
   const formatShortDate = timestamp =>
     formatDate(
@@ -37,6 +41,14 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
 
   const formatRelativeLongDate = timestamp =>
     getRelativeDayName(timestamp) ?? formatDate(timestamp, 'long');
+
+  const formatUpcomingDay = timestamp => {
+    const dayCount = differenceInCalendarDays(timestamp, Date.now());
+    return (
+      [t('date.today'), t('date.tomorrow')][dayCount] ??
+      formatDate(timestamp, dayCount < 7 ? 'weekday' : 'dayMonth')
+    );
+  };
 
   const formatYearsAndMonths = ({ years, months }) => {
     if (years === 0) {
@@ -67,5 +79,7 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
     formatShortDate,
     formatTime,
     formatTimeOfDay,
+    formatUpcomingDay,
+    formatWeekday,
   };
 };

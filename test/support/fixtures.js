@@ -7,6 +7,14 @@ export const DEVICE = {
   mountHeightCm: 220,
 };
 
+export const REMINDER = {
+  id: 'evening',
+  time: '19:00',
+  weekdays: [1, 4],
+  profileId: MINA.id,
+  enabled: true,
+};
+
 export const PROPERTY_SEED = 20270108;
 
 const DAY_MS = 86400000;

@@ -1,10 +1,12 @@
 import DataControls from './DataControls';
 import DeviceControls from './DeviceControls';
+import ReminderControls from './ReminderControls';
 
 const ControlPanel = ({ preview }) => (
   <>
     <DataControls preview={preview} />
     <DeviceControls device={preview.device} />
+    <ReminderControls preview={preview} />
   </>
 );
 

@@ -7,6 +7,7 @@ import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../context/FormatterContext';
 import { useProfiles } from '../../store/hooks';
 import DeviceStatusChip from './components/DeviceStatusChip';
+import NextReminderCard from './components/NextReminderCard';
 import ProfileCard from './components/ProfileCard';
 
 const Home = ({ navigation }) => {
@@ -41,6 +42,7 @@ const Home = ({ navigation }) => {
       {profiles.map(profile => (
         <ProfileCard key={profile.id} profile={profile} />
       ))}
+      <NextReminderCard />
     </TabPage>
   );
 };

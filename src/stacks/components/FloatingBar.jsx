@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { faChartLine, faHouse, faRulerVertical } from '../../constants/icons';
+import {
+  faBell,
+  faChartLine,
+  faHouse,
+  faRulerVertical,
+} from '../../constants/icons';
 import { SHADOWS } from '../../constants/palette';
 import { ROUTES } from '../../constants/routes';
 
@@ -13,7 +18,9 @@ const LEFT_TABS = [
   { route: ROUTES.FAMILY, icon: faChartLine, labelKey: 'tab.family' },
 ];
 
-const RIGHT_TABS = [];
+const RIGHT_TABS = [
+  { route: ROUTES.REMINDERS, icon: faBell, labelKey: 'tab.reminders' },
+];
 
 const BarLabel = ({ text, tone }) => (
   <AppText variant="tab" tone={tone} allowFontScaling={false} numberOfLines={1}>

@@ -6,6 +6,7 @@ import {
 } from '../../database/profiles';
 import { normalizeName } from '../../rules/profile';
 import { invalidateTags, TAGS } from '../api';
+import { syncNotifications } from '../reminders/syncNotifications';
 import { clearUndo } from '../undo/undoSlice';
 
 /** Updates the profile `id`, or creates one when `id` is undefined. */
@@ -26,6 +27,7 @@ export const saveProfile =
       await updateProfile(database, id, fields);
     }
     dispatch(invalidateTags([TAGS.PROFILES]));
+    dispatch(syncNotifications());
   };
 
 export const removeProfile =
@@ -34,4 +36,5 @@ export const removeProfile =
     await deleteProfile(database, id);
     dispatch(clearUndo());
     dispatch(invalidateTags(Object.values(TAGS)));
+    dispatch(syncNotifications());
   };
