@@ -10,7 +10,8 @@ import { Provider } from 'react-redux';
 import { FormatterProvider } from './src/context/FormatterContext';
 import { ThemeView } from './src/context/ThemeContext';
 import { createI18n } from './src/localization/createI18n';
-import StartupFailure from './src/screens/recovery/StartupFailure';
+import ErrorBoundary from './src/screens/recovery/ErrorBoundary';
+import Recovery from './src/screens/recovery/Recovery';
 import Navigation from './src/stacks/Navigation';
 import { useStoreStartup } from './src/store/useStoreStartup';
 
@@ -31,7 +32,7 @@ const Session = ({ services, i18n }) => {
     return null;
   }
   if (failureReason !== null) {
-    return <StartupFailure reason={failureReason} onRetry={retryStartup} />;
+    return <Recovery reason={failureReason} onRetry={retryStartup} />;
   }
   return (
     <Provider store={store}>
@@ -48,13 +49,20 @@ const App = ({ services, safeAreaMetrics = initialWindowMetrics }) => {
     createI18n(services.readLocale().languageCodes),
   );
 
+  const handleRenderError = error => {
+    services.crashReporter.reportError(error);
+    services.system.hideSplash();
+  };
+
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={safeAreaMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeView scheme={isDark ? 'dark' : 'light'}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <Session services={services} i18n={i18n} />
+            <ErrorBoundary onError={handleRenderError}>
+              <Session services={services} i18n={i18n} />
+            </ErrorBoundary>
           </ThemeView>
         </I18nextProvider>
       </SafeAreaProvider>

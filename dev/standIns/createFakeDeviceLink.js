@@ -163,6 +163,7 @@ export const createFakeDeviceLink = ({ latencyMs = 0 } = {}) => {
     controls: {
       script: sensor.setScript,
       drop: () => dropConnection(LINK_FAILURE.DISCONNECTED),
+      finishScan: scanner.stopScan,
       emitReading: reading => readingEmitter.emit(reading),
       setPersonHeight: sensor.setPersonHeight,
       setMountHeight: sensor.setMountHeight,

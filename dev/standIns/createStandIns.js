@@ -1,5 +1,6 @@
 import { createDatabaseOpener } from '../../src/services/database/createDatabaseOpener';
 import { createFakeDeviceLink } from './createFakeDeviceLink';
+import { createFakeFiles } from './createFakeFiles';
 import { createFakeScheduler } from './createFakeScheduler';
 import { createFakeSystem } from './createFakeSystem';
 import { createSqlJsConnection } from './createSqlJsConnection';
@@ -9,6 +10,7 @@ import { readStoredData, writeStoredData } from './storedData';
 export const createStandIns = (SQL, options = {}) => {
   const sqlite = createSqlJsConnection(SQL, options);
   const device = createFakeDeviceLink(options);
+  const files = createFakeFiles(options);
   const reminders = createFakeScheduler();
   const system = createFakeSystem(options);
 
@@ -30,7 +32,9 @@ export const createStandIns = (SQL, options = {}) => {
 
   return {
     services: {
+      crashReporter: { reportError: () => {} },
       deviceLink: device.deviceLink,
+      files: files.files,
       openDatabase,
       readLocale: system.readLocale,
       reminderScheduler: reminders.scheduler,
@@ -41,6 +45,7 @@ export const createStandIns = (SQL, options = {}) => {
       dump: async () => readStoredData(await openDatabase()),
       database: sqlite.controls,
       device: device.controls,
+      files: files.controls,
       reminders: reminders.controls,
       system: system.controls,
     },

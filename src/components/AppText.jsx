@@ -45,6 +45,7 @@ const AppText = ({
     // As in the system type ramps, text that is already large grows less.
     maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
     className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+    lineBreakStrategyIOS="hangul-word"
     {...textProps}
   />
 );

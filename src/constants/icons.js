@@ -1,4 +1,6 @@
 export { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
+export { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+export { faArrowsUpDown } from '@fortawesome/free-solid-svg-icons/faArrowsUpDown';
 export { faBatteryEmpty } from '@fortawesome/free-solid-svg-icons/faBatteryEmpty';
 export { faBatteryFull } from '@fortawesome/free-solid-svg-icons/faBatteryFull';
 export { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
@@ -15,9 +17,12 @@ export { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 export { faChild } from '@fortawesome/free-solid-svg-icons/faChild';
 export { faCircle } from '@fortawesome/free-solid-svg-icons/faCircle';
 export { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+export { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 export { faCircleNotch } from '@fortawesome/free-solid-svg-icons/faCircleNotch';
 export { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 export { faCrosshairs } from '@fortawesome/free-solid-svg-icons/faCrosshairs';
+export { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+export { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
 export { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 export { faLifeRing } from '@fortawesome/free-solid-svg-icons/faLifeRing';
 export { faLightbulb } from '@fortawesome/free-solid-svg-icons/faLightbulb';
@@ -26,8 +31,10 @@ export { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 export { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 export { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 export { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+export { faRuler } from '@fortawesome/free-solid-svg-icons/faRuler';
 export { faRulerVertical } from '@fortawesome/free-solid-svg-icons/faRulerVertical';
 export { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+export { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 export { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 export { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 export { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';

@@ -8,6 +8,8 @@ export const ROUTES = {
   FAMILY: 'Family',
   REMINDERS: 'Reminders',
   REMINDER_EDIT: 'ReminderEdit',
+  SETTINGS: 'Settings',
+  LANGUAGE: 'Language',
   MEASURE: 'Measure',
   MANUAL_ENTRY: 'ManualEntry',
 };

@@ -6,6 +6,7 @@ export const TAB_SCREENS = {
   [ROUTES.HOME]: () => require('../screens/home/Home'),
   [ROUTES.FAMILY]: () => require('../screens/family/FamilyGraph'),
   [ROUTES.REMINDERS]: () => require('../screens/reminders/Reminders'),
+  [ROUTES.SETTINGS]: () => require('../screens/settings/Settings'),
 };
 
 export const DARK_SCREENS = {
@@ -20,4 +21,5 @@ export const PUSHED_SCREENS = {
   [ROUTES.PROFILE_DETAIL]: () => require('../screens/profile/ProfileDetail'),
   [ROUTES.RECORD_EDIT]: () => require('../screens/profile/RecordEdit'),
   [ROUTES.REMINDER_EDIT]: () => require('../screens/reminders/ReminderEdit'),
+  [ROUTES.LANGUAGE]: () => require('../screens/settings/Language'),
 };

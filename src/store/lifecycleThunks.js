@@ -13,7 +13,7 @@ const handleForeground = () => dispatch => {
 /** Subscribes the store to system events. Returns a function that unsubscribes. */
 export const startLifecycle =
   () =>
-  (dispatch, _getState, { deviceLink, system }) => {
+  (dispatch, _getState, { deviceLink, files, system }) => {
     const unsubscribers = [
       deviceLink.onDisconnect(reason => dispatch(markConnectionLost(reason))),
       deviceLink.onBluetoothEnabled(() => dispatch(reconnectPairedDevice())),
@@ -23,6 +23,9 @@ export const startLifecycle =
     ];
     dispatch(reconnectPairedDevice());
     dispatch(syncNotifications());
+
+    // A cached export that survives this is retried at the next launch.
+    files.clearCache().catch(() => {});
 
     return () => {
       dispatch(cancelRun());

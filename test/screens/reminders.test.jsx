@@ -119,6 +119,7 @@ describe('with 49 notifications scheduled', () => {
   });
 
   it('switching on a reminder for two days is refused', async () => {
+    await pressControl('Reminders');
     await pressControl('Reminder at 19:00', 'switch');
     expectText(/at most 50/);
     expect(controls.reminders.scheduled()).toHaveLength(49);

@@ -66,3 +66,22 @@ describe('a database that cannot be used', () => {
     expectText('Mina');
   });
 });
+
+describe('a render error', () => {
+  it('is reported, and the app recovers on retry', async () => {
+    const { services } = await createTestStandIns(createHousehold());
+    const error = new Error('setKeepAwake failed');
+    const reportError = jest.spyOn(services.crashReporter, 'reportError');
+    jest.spyOn(services.system, 'setKeepAwake').mockImplementationOnce(() => {
+      throw error;
+    });
+    await launchApp(services);
+    await pressControl('Measure');
+    // React logs the error that the boundary catches.
+    console.error.mockClear();
+
+    expect(reportError).toHaveBeenCalledWith(error);
+    await pressControl('Try again');
+    expectText('Your family');
+  });
+});

@@ -1,16 +1,18 @@
 const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 
-// Metro loads this package's source, where Babel marks gesture callbacks as
-// worklets. Its precompiled entry, Jest's default, lacks those marks.
-const preferGestureHandlerSource = manifest =>
-  manifest['react-native']
-    ? { ...manifest, main: manifest['react-native'] }
-    : manifest;
+// Metro loads these packages' sources, where Babel compiles their worklets.
+// In the precompiled entries that Jest defaults to, those worklets are broken.
+const WORKLET_PACKAGE_PATTERN = /^(react-native-gesture-handler|@gorhom\/)/;
+
+const preferSourceEntry = manifest => ({
+  ...manifest,
+  main: manifest['react-native'] ?? manifest.main,
+});
 
 module.exports = (request, options) =>
   resolveForReanimated(
     request,
-    request.startsWith('react-native-gesture-handler')
-      ? { ...options, packageFilter: preferGestureHandlerSource }
+    WORKLET_PACKAGE_PATTERN.test(request)
+      ? { ...options, packageFilter: preferSourceEntry }
       : options,
   );

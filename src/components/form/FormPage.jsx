@@ -1,30 +1,19 @@
 import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Button from '../Button';
 import DiscardGuard from '../DiscardGuard';
-import Page from '../Page';
-import ScreenHeader from '../ScreenHeader';
-
-const FILL_PARENT = { flex: 1 };
+import ScrollPage from '../ScrollPage';
 
 /**
- * A form screen: Save stays above the keyboard, submits once, and goes back;
- * leaving with unsaved edits asks first.
+ * A form screen: Save submits once and goes back; leaving with edits asks first.
  * @param form The result of useFormPage.
  * @param {(values: object) => Promise<boolean>} onSave Resolves to true if saved.
  */
-const FormPage = ({
-  title,
-  form,
-  onSave,
-  isSaveVisible = true,
-
-  children,
-}) => {
+const FormPage = ({ title, form, onSave, isSaveVisible = true, children }) => {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
+  const hasUnsavedEdits = isDirty && !form.isClosed;
   // A ref, because a second tap can arrive before the next render.
   const isSubmitLocked = useRef(false);
 
@@ -40,26 +29,20 @@ const FormPage = ({
     }
   });
 
-  const hasUnsavedEdits = isDirty && !form.isClosed;
-
   return (
-    <Page>
-      <KeyboardAvoidingView behavior="padding" style={FILL_PARENT}>
-        <ScreenHeader title={title} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-gutter pb-4 pt-1"
-        >
-          <FormProvider {...form}>{children}</FormProvider>
-        </ScrollView>
-        {isSaveVisible ? (
-          <View className="px-gutter pb-4 pt-2">
+    <>
+      <ScrollPage
+        title={title}
+        footer={
+          isSaveVisible ? (
             <Button label={t('action.save')} onPress={handleSave} />
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+          ) : null
+        }
+      >
+        <FormProvider {...form}>{children}</FormProvider>
+      </ScrollPage>
       <DiscardGuard isActive={hasUnsavedEdits} />
-    </Page>
+    </>
   );
 };
 

@@ -78,7 +78,8 @@ const Measure = ({ route: { params } }) => {
         <LowBatteryWarning />
       </ScrollView>
       <View className="gap-2 px-gutter pb-2">
-        <UndoBar />
+        {/* "Added to history" would contradict "Not saved". */}
+        {phase === 'unsaved' ? null : <UndoBar />}
         <MeasureActions phase={phase} onOpenPicker={openPicker} />
       </View>
       <ProfileSheet

@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import {
   faBell,
   faChartLine,
+  faGear,
   faHouse,
   faRulerVertical,
 } from '../../constants/icons';
@@ -20,6 +21,7 @@ const LEFT_TABS = [
 
 const RIGHT_TABS = [
   { route: ROUTES.REMINDERS, icon: faBell, labelKey: 'tab.reminders' },
+  { route: ROUTES.SETTINGS, icon: faGear, labelKey: 'tab.settings' },
 ];
 
 const BarLabel = ({ text, tone }) => (

@@ -1,4 +1,5 @@
 import {
+  deletePairedDevice,
   findPairedDevice,
   replacePairedDevice,
   updateDevice,
@@ -102,4 +103,12 @@ export const savePairedDevice =
     };
     await database.transaction(tx => replacePairedDevice(tx, device));
     dispatch(setPairedDevice(device));
+  };
+
+export const forgetDevice =
+  () =>
+  async (dispatch, _getState, { database }) => {
+    await deletePairedDevice(database);
+    dispatch(setPairedDevice(null));
+    await dispatch(disconnectDevice());
   };

@@ -1,4 +1,5 @@
 import { updateSettings } from '../../database/settings';
+import { syncNotifications } from '../reminders/syncNotifications';
 import { selectLanguage, setSettings, setSystemLocale } from './settingsSlice';
 
 const applyLanguage =
@@ -17,9 +18,20 @@ export const refreshSystemLocale =
     dispatch(applyLanguage());
   };
 
+/** Applies settings that are already stored. */
+export const applySettings = settings => dispatch => {
+  dispatch(setSettings(settings));
+  dispatch(applyLanguage());
+};
+
 export const saveSettings =
   changes =>
   async (dispatch, _getState, { database }) => {
     await updateSettings(database, changes);
-    dispatch(setSettings(changes));
+    dispatch(applySettings(changes));
   };
+
+export const saveLanguage = language => async dispatch => {
+  await dispatch(saveSettings({ language }));
+  dispatch(syncNotifications());
+};

@@ -4,7 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import { faLifeRing } from '../../constants/icons';
 
-const StartupFailure = ({ reason, onRetry }) => {
+const Recovery = ({ reason, onRetry }) => {
   const { t } = useTranslation();
   return (
     <Page>
@@ -21,4 +21,4 @@ const StartupFailure = ({ reason, onRetry }) => {
   );
 };
 
-export default StartupFailure;
+export default Recovery;

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import Footnote from '../../../components/Footnote';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import { faArrowUpFromBracket, faShieldHalved } from '../../../constants/icons';
+import { useExport } from '../useExport';
+import { useLastExportText } from '../useLastExportText';
+import SettingRow from './SettingRow';
+
+const DataSection = () => {
+  const { t } = useTranslation();
+  const { isExporting, runExport } = useExport();
+  const lastExportText = useLastExportText();
+
+  return (
+    <Section title={t('settings.data')}>
+      <RowGroup>
+        <SettingRow
+          icon={faArrowUpFromBracket}
+          title={t('settings.export')}
+          subtitle={isExporting ? t('settings.exporting') : lastExportText}
+          disabled={isExporting}
+          onPress={runExport}
+        />
+      </RowGroup>
+      <Footnote icon={faShieldHalved} text={t('settings.backupNote')} />
+    </Section>
+  );
+};
+
+export default DataSection;

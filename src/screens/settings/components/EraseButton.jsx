@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Dialog from '../../../components/Dialog';
+import { useFocusedQuery } from '../../../components/useFocusedQuery';
+import { faTrashCan } from '../../../constants/icons';
+import { ROUTES } from '../../../constants/routes';
+import { selectReminders, useGetRecordCountsQuery } from '../../../store/api';
+import { eraseAllData } from '../../../store/data/eraseThunks';
+import { useProfiles, useWriteDispatch } from '../../../store/hooks';
+import { selectNotice } from '../../../store/notice/noticeSlice';
+import { useExport } from '../useExport';
+import { useLastExportText } from '../useLastExportText';
+
+const EraseButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useStore();
+  const dispatchWrite = useWriteDispatch();
+  const { isExporting, runExport } = useExport();
+  const lastExportText = useLastExportText();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const profileCount = useProfiles().length;
+  const reminderCount = useSelector(selectReminders).length;
+  const { data: recordCounts } = useFocusedQuery(useGetRecordCountsQuery);
+  const recordCount = Object.values(recordCounts ?? {}).reduce(
+    (a, b) => a + b,
+    0,
+  );
+  // Without the counts, the dialog would understate what is lost.
+  const isDialogOpen = isOpen && recordCounts !== null;
+
+  const handleExport = async () => {
+    await runExport();
+    // The dialog would cover the notice that the backup failed.
+    if (selectNotice(store.getState())?.isError) {
+      setIsOpen(false);
+    }
+  };
+
+  const handleErase = async () => {
+    setIsOpen(false);
+    if (await dispatchWrite(eraseAllData())) {
+      navigation.reset({ index: 0, routes: [{ name: ROUTES.WELCOME }] });
+    }
+  };
+
+  return (
+    <>
+      <Button
+        label={t('settings.erase.action')}
+        variant="dangerOutline"
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog
+        isOpen={isDialogOpen}
+        onClose={() => setIsOpen(false)}
+        icon={faTrashCan}
+        tone="danger"
+        title={t('settings.erase.title')}
+        message={t('settings.erase.message', {
+          people: t('count.people', { count: profileCount }),
+          measurements: t('count.measurements', { count: recordCount }),
+          reminders: t('count.reminders', { count: reminderCount }),
+        })}
+      >
+        <AppText variant="captionStrong" className="text-center">
+          {lastExportText}
+        </AppText>
+        <Button
+          label={t('settings.erase.exportFirst')}
+          variant="tinted"
+          isBusy={isExporting}
+          onPress={handleExport}
+        />
+        <Button
+          label={t('settings.erase.confirm')}
+          variant="danger"
+          onPress={isExporting ? undefined : handleErase}
+        />
+      </Dialog>
+    </>
+  );
+};
+
+export default EraseButton;

@@ -1,0 +1,40 @@
+import { createFiles } from '../../src/services/files/createFiles';
+import { createSimulatedFs } from '../support/createSimulatedFs';
+
+let files;
+let controls;
+
+beforeEach(() => {
+  const libraries = createSimulatedFs();
+  files = createFiles(libraries);
+  controls = libraries.controls;
+});
+
+describe('shareCsv', () => {
+  it('hands the share sheet a cached file with the text', async () => {
+    expect(await files.shareCsv('a.csv', '민아')).toBe('shared');
+    expect(controls.getSharedTexts()).toEqual(['민아']);
+  });
+
+  it('keeps the file for a target that reads it later', async () => {
+    await files.shareCsv('a.csv', 'text');
+    expect(controls.listFiles()).toEqual(['/cache/csv/a.csv']);
+  });
+
+  it('resolves when the sheet is cancelled', async () => {
+    controls.cancelShare();
+    expect(await files.shareCsv('a.csv', 'text')).toBe('cancelled');
+  });
+});
+
+describe('clearCache', () => {
+  it('deletes earlier exports', async () => {
+    await files.shareCsv('a.csv', 'text');
+    await files.clearCache();
+    expect(controls.listFiles()).toEqual([]);
+  });
+
+  it('resolves when nothing is cached', async () => {
+    await expect(files.clearCache()).resolves.toBeUndefined();
+  });
+});
