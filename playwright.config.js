@@ -13,6 +13,7 @@ module.exports = defineConfig({
   expect: { timeout: 15000 },
   reporter: 'list',
   use: {
+    actionTimeout: 20000,
     baseURL,
     launchOptions,
     locale: 'en-GB',

@@ -4,7 +4,7 @@ import initSqlJs from 'sql.js';
 import App from '../../App';
 import { createLocaleReader } from '../../src/services/locale/createLocaleReader';
 import { createStandIns } from '../standIns/createStandIns';
-import { downloadFile } from './browserFiles';
+import { chooseFile, downloadFile } from './browserFiles';
 import { openDatabaseStorage } from './openDatabaseStorage';
 import ControlPanel from './panel/ControlPanel';
 
@@ -20,6 +20,7 @@ const startPreview = async () => {
   const { services, controls } = createStandIns(SQL, {
     bytes: storage.bytes,
     onWrite: () => storage.scheduleSave(controls.database),
+    chooseFile,
     onShare: downloadFile,
     initialLocale: createLocaleReader(localize)(),
     latencyMs: RADIO_LATENCY_MS,

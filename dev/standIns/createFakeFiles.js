@@ -1,5 +1,9 @@
-/** Files that records what is shared, and passes it to `onShare`. */
-export const createFakeFiles = ({ onShare = () => {} }) => {
+/** Files that records what is shared. With no file offered, it calls `chooseFile`. */
+export const createFakeFiles = ({
+  onShare = () => {},
+  chooseFile = () => null,
+}) => {
+  let offeredFile = null;
   const sharedFiles = [];
   let cachedNames = [];
   let shareOutcome = 'shared';
@@ -16,15 +20,34 @@ export const createFakeFiles = ({ onShare = () => {} }) => {
     return shareOutcome;
   };
 
+  const pickTextFile = async maxBytes => {
+    const file = offeredFile ?? (await chooseFile());
+    offeredFile = null;
+    if (file === null) {
+      return null;
+    }
+    return file.size > maxBytes
+      ? { isTooLarge: true }
+      : { text: await file.text() };
+  };
+
   return {
     files: {
       shareCsv,
+      pickTextFile,
       clearCache: async () => {
         cachedNames = [];
       },
     },
     controls: {
       shared: () => [...sharedFiles],
+      offer: (name, text) => {
+        offeredFile = {
+          name,
+          size: new TextEncoder().encode(text).length,
+          text: async () => text,
+        };
+      },
       listCached: () => [...cachedNames],
       /** @param {'shared' | 'cancelled' | 'failed'} outcome */
       setShareOutcome: outcome => {

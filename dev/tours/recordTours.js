@@ -71,7 +71,29 @@ const tourComparisons = async app => {
   await app.visit('family');
 };
 
+const SPREADSHEET = `Date,Height
+03/04/2025,112.4
+05/06/2025,113.5
+31/02/2025,113.0
+07/08/2025,1141`;
+
+const tourImport = async app => {
+  await app.seed(app.family);
+  await app.pressKey('tab.settings');
+  await app.callPreview('files.offer', 'heights.csv', 'J\uFFFDrg');
+  await app.pressKey('import.title');
+  await app.visit('import-refused');
+  await app.callPreview('files.offer', 'heights.csv', SPREADSHEET);
+  await app.pressKey('import.chooseAnother');
+  await app.visit('import-owner');
+  await app.pressText(app.firstName);
+  await app.visit('import-date-order');
+  await app.pressControl(/2025/);
+  await app.visit('import-review');
+};
+
 export const RECORD_TOURS = {
+  import: tourImport,
   measure: tourMeasure,
   history: tourHistory,
   comparisons: tourComparisons,

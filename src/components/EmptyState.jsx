@@ -5,7 +5,15 @@ import Card from './Card';
 import IconDisc from './IconDisc';
 
 /** @param {{label: string, onPress: () => void}} [action] */
-const EmptyState = ({ icon, tone, title, message, action, children }) => (
+const EmptyState = ({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  secondaryAction,
+  children,
+}) => (
   <Card className="gap-5 p-6">
     <View className="items-center gap-2">
       <IconDisc icon={icon} tone={tone} size={84} />
@@ -18,6 +26,9 @@ const EmptyState = ({ icon, tone, title, message, action, children }) => (
     </View>
     {children}
     {action ? <Button {...action} /> : null}
+    {secondaryAction ? (
+      <Button {...secondaryAction} variant="tinted" className="-mt-2.5" />
+    ) : null}
   </Card>
 );
 

@@ -15,3 +15,8 @@ export const MAX_NAME_LENGTH = 30;
 
 // Android's limit; iOS allows 64.
 export const MAX_NOTIFICATION_COUNT = 50;
+
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 100000;
+// More names than any family has: the name column holds something else.
+export const MAX_IMPORT_PERSON_COUNT = 200;

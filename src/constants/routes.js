@@ -10,6 +10,7 @@ export const ROUTES = {
   REMINDER_EDIT: 'ReminderEdit',
   SETTINGS: 'Settings',
   LANGUAGE: 'Language',
+  IMPORT: 'Import',
   MEASURE: 'Measure',
   MANUAL_ENTRY: 'ManualEntry',
 };

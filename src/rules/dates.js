@@ -1,17 +1,26 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { formatISO } from 'date-fns/formatISO';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 // An "ISO date" is YYYY-MM-DD and a "time of day" is HH:MM. Neither has a time
 // zone. A "timestamp" is milliseconds since the Unix epoch.
 
-export const getIsoDate = timestamp =>
-  formatISO(timestamp, { representation: 'date' });
+export const getUtcOffsetMinutes = timestamp =>
+  -Math.round(new Date(timestamp).getTimezoneOffset());
 
-export const getTimeOfDay = timestamp => lightFormat(timestamp, 'HH:mm');
+/** Returns the local time as YYYY-MM-DDTHH:MM:SS. */
+export const getLocalIsoString = timestamp =>
+  addMinutes(timestamp, getUtcOffsetMinutes(timestamp))
+    .toISOString()
+    .slice(0, 19);
+
+export const getIsoDate = timestamp =>
+  getLocalIsoString(timestamp).slice(0, 10);
+
+export const getTimeOfDay = timestamp =>
+  getLocalIsoString(timestamp).slice(11, 16);
 
 export const getLocalTimestamp = (isoDate, timeOfDay = '12:00') =>
   parseISO(`${isoDate}T${timeOfDay}`).getTime();

@@ -8,6 +8,13 @@ const INVISIBLE_ONLY_PATTERN = /^[\s\u200B-\u200F\u2060\u3164]*$/;
 export const normalizeName = text =>
   text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
+/** Names with the same key are the same name, such as "Ada" and "ADA.". */
+export const getNameKey = name =>
+  name
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[.,:]$/, '');
+
 /** @returns {'required' | 'tooLong' | null} */
 export const getNameError = text => {
   if (INVISIBLE_ONLY_PATTERN.test(text)) {

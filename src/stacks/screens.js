@@ -22,4 +22,5 @@ export const PUSHED_SCREENS = {
   [ROUTES.RECORD_EDIT]: () => require('../screens/profile/RecordEdit'),
   [ROUTES.REMINDER_EDIT]: () => require('../screens/reminders/ReminderEdit'),
   [ROUTES.LANGUAGE]: () => require('../screens/settings/Language'),
+  [ROUTES.IMPORT]: () => require('../screens/import/Import'),
 };

@@ -4,6 +4,7 @@ import { prepareDatabase } from '../database/prepareDatabase';
 import { readSettings } from '../database/settings';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { api, PRELOADED_ENDPOINTS } from './api';
+import { importSlice } from './data/importSlice';
 import { deviceSlice, setPairedDevice } from './device/deviceSlice';
 import { measureSlice } from './measure/measureSlice';
 import { noticeSlice } from './notice/noticeSlice';
@@ -17,6 +18,7 @@ import { undoSlice } from './undo/undoSlice';
 const SLICES = [
   api,
   deviceSlice,
+  importSlice,
   measureSlice,
   noticeSlice,
   remindersSlice,

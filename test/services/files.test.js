@@ -38,3 +38,20 @@ describe('clearCache', () => {
     await expect(files.clearCache()).resolves.toBeUndefined();
   });
 });
+
+describe('pickTextFile', () => {
+  it('returns the text and leaves no copy behind', async () => {
+    controls.offerFile(Buffer.from('Jörg'));
+    expect(await files.pickTextFile(5)).toEqual({ text: 'Jörg' });
+    expect(controls.listFiles()).toEqual([]);
+  });
+
+  it('does not read a file over maxBytes', async () => {
+    controls.offerFile(Buffer.from('Jörg'));
+    expect(await files.pickTextFile(4)).toEqual({ isTooLarge: true });
+  });
+
+  it('returns null when the picker is cancelled', async () => {
+    expect(await files.pickTextFile(5)).toBeNull();
+  });
+});

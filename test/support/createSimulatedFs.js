@@ -1,9 +1,12 @@
+const PICKED_URI = 'bookmark://picked';
+
 /** An in-memory @dr.pogodin/react-native-fs and react-native-share. */
 export const createSimulatedFs = () => {
   const directories = new Set();
   const files = new Map();
   const sharedTexts = [];
   let isShareCancelled = false;
+  let pickedBytes = null;
 
   const assertExists = (entries, path) => {
     if (!entries.has(path)) {
@@ -25,6 +28,16 @@ export const createSimulatedFs = () => {
     readFile: async (path, encoding) => {
       assertExists(files, path);
       return files.get(path).toString(encoding);
+    },
+    pickFile: async () => (pickedBytes === null ? [] : [PICKED_URI]),
+    // As on iOS, no other call resolves a picked URI.
+    copyFile: async (source, destination) => {
+      assertExists(new Set([PICKED_URI]), source);
+      await fs.writeFile(destination, pickedBytes);
+    },
+    stat: async path => {
+      assertExists(files, path);
+      return { size: files.get(path).length };
     },
     unlink: async path => {
       assertExists(new Set([...directories, ...files.keys()]), path);
@@ -54,6 +67,9 @@ export const createSimulatedFs = () => {
     controls: {
       listFiles: () => [...files.keys()],
       getSharedTexts: () => sharedTexts,
+      offerFile: bytes => {
+        pickedBytes = bytes;
+      },
       cancelShare: () => {
         isShareCancelled = true;
       },

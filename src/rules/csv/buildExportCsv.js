@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
+import { getLocalIsoString, getUtcOffsetMinutes } from '../dates';
 import { EXPORT_COLUMNS, FORMULA_PATTERN } from './exportFormat';
-
-const MINUTE_MS = 60000;
 
 const buildProfileCells = profile => ({
   name: profile.name,
@@ -14,16 +13,13 @@ const buildProfileCells = profile => ({
 
 const buildMeasurementCells = measurement => {
   const { measuredAt, editedAt } = measurement;
-  const offsetMinutes = -new Date(measuredAt).getTimezoneOffset();
-  const localIso = new Date(
-    measuredAt + offsetMinutes * MINUTE_MS,
-  ).toISOString();
+  const [date, time] = getLocalIsoString(measuredAt).split('T');
   return {
-    date: localIso.slice(0, 10),
-    time: localIso.slice(11, 19),
+    date,
+    time,
     height_cm: measurement.heightCm.toFixed(1),
     source: measurement.source,
-    utc_offset_minutes: offsetMinutes,
+    utc_offset_minutes: getUtcOffsetMinutes(measuredAt),
     raw_distance_cm: measurement.rawDistanceCm?.toFixed(1),
     device_id: measurement.deviceId,
     edited_at: editedAt === null ? null : new Date(editedAt).toISOString(),

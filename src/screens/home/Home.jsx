@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import TabPage from '../../components/TabPage';
+import { useStartImport } from '../../components/useStartImport';
 import { faPlus, faSeedling } from '../../constants/icons';
 import { ROUTES } from '../../constants/routes';
 import { useFormatter } from '../../context/FormatterContext';
@@ -14,6 +15,7 @@ const Home = ({ navigation }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const profiles = useProfiles();
+  const startImport = useStartImport();
 
   const addProfile = () => navigation.navigate(ROUTES.PROFILE_EDIT);
 
@@ -37,6 +39,7 @@ const Home = ({ navigation }) => {
           title={t('home.empty.title')}
           message={t('home.empty.message')}
           action={{ label: t('action.addProfile'), onPress: addProfile }}
+          secondaryAction={{ label: t('import.title'), onPress: startImport }}
         />
       ) : null}
       {profiles.map(profile => (

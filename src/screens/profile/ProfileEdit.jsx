@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import DateField from '../../components/form/DateField';
 import FormPage from '../../components/form/FormPage';
+import NameField from '../../components/form/NameField';
 import SegmentedField from '../../components/form/SegmentedField';
 import { useFormPage } from '../../components/form/useFormPage';
 import { pickProfileColor } from '../../rules/profile';
@@ -10,7 +11,6 @@ import { useProfile, useProfiles, useWriteDispatch } from '../../store/hooks';
 import { removeProfile, saveProfile } from '../../store/profiles/profileThunks';
 import ColorField from './components/ColorField';
 import DeleteProfileButton from './components/DeleteProfileButton';
-import NameField from './components/NameField';
 
 const ProfileEdit = ({ route }) => {
   const { t } = useTranslation();

@@ -16,11 +16,31 @@ export const createFiles = ({ fs, share }) => {
     return success ? 'shared' : 'cancelled';
   };
 
+  // Of the library's calls, only copyFile resolves both an iOS bookmark and an
+  // Android content URI. No type filter: providers label CSV inconsistently.
+  const pickTextFile = async maxBytes => {
+    const [uri] = await fs.pickFile();
+    if (uri === undefined) {
+      return null;
+    }
+    const path = `${cacheDirectory}/import-${Date.now()}`;
+    await fs.mkdir(cacheDirectory);
+    await fs.copyFile(uri, path);
+    try {
+      const { size } = await fs.stat(path);
+      return size > maxBytes
+        ? { isTooLarge: true }
+        : { text: await fs.readFile(path, 'utf8') };
+    } finally {
+      await fs.unlink(path);
+    }
+  };
+
   const clearCache = async () => {
     if (await fs.exists(cacheDirectory)) {
       await fs.unlink(cacheDirectory);
     }
   };
 
-  return { shareCsv, clearCache };
+  return { shareCsv, pickTextFile, clearCache };
 };

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import Footnote from '../../../components/Footnote';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
-import { faArrowUpFromBracket, faShieldHalved } from '../../../constants/icons';
+import { useStartImport } from '../../../components/useStartImport';
+import {
+  faArrowUpFromBracket,
+  faFileImport,
+  faShieldHalved,
+} from '../../../constants/icons';
 import { useExport } from '../useExport';
 import { useLastExportText } from '../useLastExportText';
 import SettingRow from './SettingRow';
@@ -10,6 +15,7 @@ import SettingRow from './SettingRow';
 const DataSection = () => {
   const { t } = useTranslation();
   const { isExporting, runExport } = useExport();
+  const startImport = useStartImport();
   const lastExportText = useLastExportText();
 
   return (
@@ -21,6 +27,11 @@ const DataSection = () => {
           subtitle={isExporting ? t('settings.exporting') : lastExportText}
           disabled={isExporting}
           onPress={runExport}
+        />
+        <SettingRow
+          icon={faFileImport}
+          title={t('import.title')}
+          onPress={startImport}
         />
       </RowGroup>
       <Footnote icon={faShieldHalved} text={t('settings.backupNote')} />

@@ -1,11 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Avatar from '../../../components/Avatar';
-import Field from '../../../components/form/Field';
-import UnderlinedInput from '../../../components/form/UnderlinedInput';
-import { MAX_NAME_LENGTH } from '../../../constants/limits';
-import { getNameError } from '../../../rules/profile';
+import Avatar from '../Avatar';
+import Field from './Field';
+import UnderlinedInput from './UnderlinedInput';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { getNameError } from '../../rules/profile';
 
 const NameField = () => {
   const { t } = useTranslation();
