@@ -87,7 +87,7 @@ module.exports = {
     ],
   },
   overrides: [
-    { files: ['*.jsx'], parser: '@babel/eslint-parser' },
+    { files: ['*.jsx', '*.mjs'], parser: '@babel/eslint-parser' },
     {
       files: ['App.jsx', 'src/**'],
       rules: {

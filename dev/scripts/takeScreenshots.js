@@ -32,7 +32,7 @@ const VARIANTS = {
 };
 
 const README_VARIANT = 'light-390';
-const README_STATES = ['home', 'measure-saved', 'profile', 'family'];
+const README_STATES = ['home', 'measure-saved', 'profile', 'growth', 'family'];
 
 const getImagePath = (variantName, stateName) =>
   `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png`;

@@ -69,6 +69,12 @@ const tourComparisons = async app => {
   await app.pressKey('tab.family');
   await app.pressKey('chart.period.year', 'radio');
   await app.visit('family');
+  await app.pressKey('family.byAge', 'switch');
+  await app.visit('family-by-age');
+  await app.pressKey('tab.home');
+  await app.pressText(app.firstName);
+  await app.pressText(app.t('growth.tileCaption'));
+  await app.visit('growth');
 };
 
 const SPREADSHEET = `Date,Height

@@ -11,6 +11,7 @@ export const ROUTES = {
   SETTINGS: 'Settings',
   LANGUAGE: 'Language',
   IMPORT: 'Import',
+  GROWTH: 'Growth',
   MEASURE: 'Measure',
   MANUAL_ENTRY: 'ManualEntry',
 };

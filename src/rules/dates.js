@@ -4,6 +4,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 
+export const DAYS_PER_MONTH = 30.4375;
+export const DAYS_PER_YEAR = 365.25;
+
 // An "ISO date" is YYYY-MM-DD and a "time of day" is HH:MM. Neither has a time
 // zone. A "timestamp" is milliseconds since the Unix epoch.
 
@@ -26,7 +29,7 @@ export const getLocalTimestamp = (isoDate, timeOfDay = '12:00') =>
   parseISO(`${isoDate}T${timeOfDay}`).getTime();
 
 /** Counts whole months; a month from 31 January ends on February's last day. */
-export const countWholeMonths = (fromTimestamp, toTimestamp) => {
+const countWholeMonths = (fromTimestamp, toTimestamp) => {
   const monthCount = differenceInCalendarMonths(toTimestamp, fromTimestamp);
   const anniversary = addMonths(fromTimestamp, monthCount);
   return differenceInCalendarDays(toTimestamp, anniversary) < 0
@@ -42,8 +45,8 @@ export const getAge = (birthDate, now) => {
   return { years: Math.floor(monthCount / 12), months: monthCount % 12 };
 };
 
-export const DAYS_PER_MONTH = 30.4375;
-export const DAYS_PER_YEAR = 365.25;
+export const getAgeInDays = (birthDate, timestamp) =>
+  differenceInCalendarDays(timestamp, getLocalTimestamp(birthDate));
 
 /** Rounds the time between two records to its most readable unit. */
 export const getApproximateSpan = (fromTimestamp, toTimestamp) => {

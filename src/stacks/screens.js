@@ -20,6 +20,7 @@ export const PUSHED_SCREENS = {
   [ROUTES.PROFILE_EDIT]: () => require('../screens/profile/ProfileEdit'),
   [ROUTES.PROFILE_DETAIL]: () => require('../screens/profile/ProfileDetail'),
   [ROUTES.RECORD_EDIT]: () => require('../screens/profile/RecordEdit'),
+  [ROUTES.GROWTH]: () => require('../screens/profile/Growth'),
   [ROUTES.REMINDER_EDIT]: () => require('../screens/reminders/ReminderEdit'),
   [ROUTES.LANGUAGE]: () => require('../screens/settings/Language'),
   [ROUTES.IMPORT]: () => require('../screens/import/Import'),

@@ -81,5 +81,6 @@ export const createDateFormatter = (t, language, { uses24HourClock }) => {
     formatTimeOfDay,
     formatUpcomingDay,
     formatWeekday,
+    formatYearsAndMonths,
   };
 };

@@ -1,4 +1,5 @@
 import {
+  CM_PER_INCH,
   convertCmToMm,
   convertMmToCm,
   convertMmToFeetAndInches,
@@ -49,6 +50,11 @@ export const createHeightFormatter = (t, unit) => {
     return `${sign}${formatDecimal(Math.abs(length))} ${symbol}`;
   };
 
+  const formatGrowth = growthCm =>
+    formatLength(
+      Math.round((growthCm / (isMetric ? 1 : CM_PER_INCH)) * 10) / 10,
+    );
+
   const formatChange = (fromCm, toCm) => {
     const change = getDisplayedChange(fromCm, toCm, unit);
     return `${change > 0 ? '+' : ''}${formatLength(change)}`;
@@ -73,6 +79,7 @@ export const createHeightFormatter = (t, unit) => {
   return {
     unit,
     formatChange,
+    formatGrowth,
     formatHeight,
     formatHeightTick,
     formatRange,

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../../src/localization/languages';
 
-const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+const PLURAL_SUFFIX = /(_ordinal)?_(zero|one|two|few|many|other)$/;
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES);
 

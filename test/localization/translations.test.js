@@ -15,15 +15,20 @@ const ENGLISH_TEXTS = new Map(
   listEntries('en').map(({ key, text }) => [key, text]),
 );
 
+const replaceCategory = (key, category) =>
+  key.replace(/_[a-z]+$/, `_${category}`);
+
 /** Returns the English keys, with the plural categories of `language`. */
 const listExpectedKeys = language => {
-  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
   const keys = listKeys('en').flatMap(key => {
-    const baseKey = removePluralSuffix(key);
+    const type = key.includes('_ordinal_') ? 'ordinal' : 'cardinal';
+    const { pluralCategories } = new Intl.PluralRules(language, {
+      type,
+    }).resolvedOptions();
     // i18next looks up `_zero` in every language, whatever its plural rules.
-    return key === baseKey || key.endsWith('_zero')
+    return key === removePluralSuffix(key) || key.endsWith('_zero')
       ? [key]
-      : pluralCategories.map(category => `${baseKey}_${category}`);
+      : pluralCategories.map(category => replaceCategory(key, category));
   });
   return [...new Set(keys)];
 };
@@ -31,7 +36,7 @@ const listExpectedKeys = language => {
 /** A plural form that English lacks corresponds to its `_other` form. */
 const getEnglishText = key =>
   ENGLISH_TEXTS.get(key) ??
-  ENGLISH_TEXTS.get(`${removePluralSuffix(key)}_other`) ??
+  ENGLISH_TEXTS.get(replaceCategory(key, 'other')) ??
   '';
 
 const serializeMatches = (text, pattern) =>

@@ -8,10 +8,12 @@ import { useColors } from '../../context/ThemeContext';
 import { getHeightDomain, getHeightTicks } from '../../rules/chart/heightAxis';
 import ChartCursor, { CursorArea } from './ChartCursor';
 import ChartText, { estimateTextWidth } from './ChartText';
+import PercentileBands from './PercentileBands';
 import SeriesLabels, { getLabelWidth } from './SeriesLabels';
 import SeriesLine from './SeriesLine';
 
 const PAGE_GUTTERS = 36;
+const CURVE_LABEL_WIDTH = 14;
 const MIN_TICK_SPACING = 32;
 // An empty theme saves Victory merging its default styles into every tick.
 const THEME = {};
@@ -44,25 +46,30 @@ const getAxisProps = ticks => ({
  * @param {Array<{id, color, name?, points}>} series Each has at least one point
  *   { x, heightCm, measuredAt }, sorted by x. A `name` labels the line's end.
  * @param {{domain: number[], getTicks: (plotWidth) => Array<{value, label}>}} xAxis
+ * @param {Array<{label, points}>} [curves] Percentile curves behind the series.
  * @param {string} summary What a screen reader says in place of the graph.
  */
-const HeightChart = ({ series, xAxis, height, summary }) => {
+const HeightChart = ({ series, xAxis, curves = [], height, summary }) => {
   const { formatHeightTick, unit } = useFormatter();
   const windowWidth = useWindowDimensions().width;
   // Exact on a phone, so the first frame need not wait for onLayout.
   const [width, setWidth] = useState(windowWidth - PAGE_GUTTERS);
 
   const hasLabels = series.some(({ name }) => name !== undefined);
+  const hasCurves = curves.length > 0;
+  const isFilled = !hasLabels && !hasCurves;
   const padding = {
     top: 20,
     right: hasLabels
       ? 12 + Math.max(...series.map(({ name }) => getLabelWidth(name)))
-      : 20,
+      : 20 + (hasCurves ? CURVE_LABEL_WIDTH : 0),
     bottom: 36,
     left: unit === 'cm' ? 42 : 58,
   };
   const plotHeight = height - padding.top - padding.bottom;
-  const yDomain = getHeightDomain(series.map(({ points }) => points));
+  const yDomain = getHeightDomain(
+    [...series, ...curves].map(({ points }) => points),
+  );
   const yTicks = getHeightTicks(
     yDomain,
     unit,
@@ -99,8 +106,9 @@ const HeightChart = ({ series, xAxis, height, summary }) => {
                 <BottomLabel baseline={height - 14} chartWidth={width} />
               }
             />
+            {hasCurves ? <PercentileBands curves={curves} /> : null}
             {series.map(line => (
-              <SeriesLine key={line.id} line={line} isFilled={!hasLabels} />
+              <SeriesLine key={line.id} line={line} isFilled={isFilled} />
             ))}
             {hasLabels ? <SeriesLabels series={series} /> : null}
             <ChartCursor series={series} />

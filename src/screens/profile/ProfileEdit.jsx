@@ -57,6 +57,7 @@ const ProfileEdit = ({ route }) => {
         <SegmentedField
           name="sex"
           label={t('profileForm.sex')}
+          hint={t('profileForm.sexHint')}
           options={[
             { value: 'female', label: t('profileForm.female') },
             { value: 'male', label: t('profileForm.male') },

@@ -2,51 +2,84 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../../components/Card';
+import AgeChart from '../../../components/chart/AgeChart';
 import PeriodChart from '../../../components/chart/PeriodChart';
 import ChartPlaceholder from '../../../components/ChartPlaceholder';
+import ListRow from '../../../components/ListRow';
 import PeriodSwitch from '../../../components/PeriodSwitch';
+import RowGroup from '../../../components/RowGroup';
+import Toggle from '../../../components/Toggle';
 import { usePeriodLines } from '../../../components/usePeriodLines';
+import { filterSinceBirth } from '../../../rules/chart/ageAxis';
 import { toggleItem } from '../../../utils/toggleItem';
 import LegendToggle from './LegendToggle';
 
 const CHART_HEIGHT = 360;
 
+const hasRecords = ({ records }) => records.length > 0;
+
+const filterChildLines = allLines =>
+  allLines
+    .filter(({ profile }) => profile.isChild && profile.birthDate !== null)
+    .map(({ profile, records }) => ({
+      profile,
+      records: filterSinceBirth(records, profile.birthDate),
+    }));
+
 const FamilyComparison = ({ allLines }) => {
   const { t } = useTranslation();
   const [hiddenIds, setHiddenIds] = useState([]);
-  const { lines, period, setPeriod } = usePeriodLines(allLines);
+  const [isByAge, setIsByAge] = useState(false);
+  const { lines: periodLines, period, setPeriod } = usePeriodLines(allLines);
 
+  const lines = useMemo(
+    () => (isByAge ? filterChildLines(allLines) : periodLines),
+    [allLines, isByAge, periodLines],
+  );
   const plottedLines = useMemo(
     () =>
       lines.filter(
-        ({ profile, records }) =>
-          records.length > 0 && !hiddenIds.includes(profile.id),
+        line => hasRecords(line) && !hiddenIds.includes(line.profile.id),
       ),
     [hiddenIds, lines],
   );
-  const emptyReason = lines.some(({ records }) => records.length > 0)
-    ? 'hidden'
-    : 'emptyPeriod';
+
+  const handlePeriodChange = nextPeriod => {
+    setIsByAge(false);
+    setPeriod(nextPeriod);
+  };
+
+  const renderChart = () => {
+    if (plottedLines.length === 0) {
+      const emptyReason = isByAge ? 'noChildren' : 'emptyPeriod';
+      const reason = lines.some(hasRecords) ? 'hidden' : emptyReason;
+      return (
+        <ChartPlaceholder
+          title={t(`family.placeholder.${reason}.title`)}
+          message={t(`family.placeholder.${reason}.message`)}
+          height={CHART_HEIGHT}
+        />
+      );
+    }
+    return isByAge ? (
+      <AgeChart lines={plottedLines} height={CHART_HEIGHT} />
+    ) : (
+      <PeriodChart
+        lines={plottedLines}
+        period={period}
+        height={CHART_HEIGHT}
+        hasNames
+      />
+    );
+  };
 
   return (
     <>
-      <PeriodSwitch value={period} onChange={setPeriod} />
-      <Card className="">
-        {plottedLines.length === 0 ? (
-          <ChartPlaceholder
-            title={t(`family.placeholder.${emptyReason}.title`)}
-            message={t(`family.placeholder.${emptyReason}.message`)}
-            height={CHART_HEIGHT}
-          />
-        ) : (
-          <PeriodChart
-            lines={plottedLines}
-            period={period}
-            height={CHART_HEIGHT}
-            hasNames
-          />
-        )}
-      </Card>
+      <PeriodSwitch
+        value={isByAge ? 'all' : period}
+        onChange={handlePeriodChange}
+      />
+      <Card className="">{renderChart()}</Card>
       <View className="flex-row flex-wrap gap-2">
         {lines.map(({ profile, records }) => (
           <LegendToggle
@@ -58,6 +91,19 @@ const FamilyComparison = ({ allLines }) => {
           />
         ))}
       </View>
+      <RowGroup>
+        <ListRow
+          title={t('family.byAge')}
+          subtitle={t('family.byAgeHint')}
+          trailing={
+            <Toggle
+              label={t('family.byAge')}
+              isOn={isByAge}
+              onPress={() => setIsByAge(!isByAge)}
+            />
+          }
+        />
+      </RowGroup>
     </>
   );
 };

@@ -9,6 +9,7 @@ import PeriodSwitch from '../../../components/PeriodSwitch';
 import StatTile from '../../../components/StatTile';
 import { usePeriodLines } from '../../../components/usePeriodLines';
 import { useFormatter } from '../../../context/FormatterContext';
+import PercentileTile from './PercentileTile';
 
 const CHART_HEIGHT = 230;
 
@@ -47,6 +48,9 @@ const ProfileTrend = ({ profile, history }) => {
             value={formatChange(records[0].heightCm, records.at(-1).heightCm)}
             caption={t('profile.periodGrowth')}
           />
+        ) : null}
+        {profile.isChild && history.length > 0 ? (
+          <PercentileTile profile={profile} latest={history.at(-1)} />
         ) : null}
       </View>
     </>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Toggle from '../../../components/Toggle';
 import { ROUTES } from '../../../constants/routes';
 import { useFormatter } from '../../../context/FormatterContext';
 import { getNextFireTime } from '../../../rules/reminders';
@@ -13,7 +14,6 @@ import { selectSyncStatus } from '../../../store/reminders/remindersSlice';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useSaveReminder } from '../useSaveReminder';
 import DayDisc, { useWeekdays } from './DayDisc';
-import Toggle from './Toggle';
 
 const ReminderCard = ({ reminder }) => {
   const { t } = useTranslation();

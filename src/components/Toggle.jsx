@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import Touchable from '../../../components/Touchable';
+import Touchable from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
