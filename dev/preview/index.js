@@ -39,6 +39,7 @@ const startPreview = async () => {
   };
 
   await restartApp();
+  performance.mark('started');
   window.preview = {
     ...controls,
     restart: restartApp,

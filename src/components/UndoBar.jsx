@@ -10,6 +10,7 @@ import Animated, {
 import { useDispatch, useSelector } from 'react-redux';
 import { faRotateLeft } from '../constants/icons';
 import { UNDO_TIMEOUT_MS } from '../constants/limits';
+import { truncateName } from '../rules/profile';
 import { useProfile } from '../store/hooks';
 import { clearUndo, selectUndoOffer } from '../store/undo/undoSlice';
 import { undoLastWrite } from '../store/undo/undoThunks';
@@ -18,6 +19,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import { useSecondsLeft } from './useSecondsLeft';
 
+// Leaves room for the rest of the sentence on a small phone.
+const MAX_NAME_LENGTH = 14;
 const TOTAL_SECONDS = UNDO_TIMEOUT_MS / 1000;
 
 const CountdownLine = ({ deadline }) => {
@@ -61,8 +64,10 @@ const UndoBar = () => {
   return (
     <View className="overflow-hidden rounded-2xl border border-border bg-card">
       <View className="flex-row items-center pl-4">
-        <AppText numberOfLines={2} className="flex-1 py-1">
-          {t(`undo.${offer.operation}`, { name: profile.name })}
+        <AppText className="flex-1 py-1">
+          {t(`undo.${offer.operation}`, {
+            name: truncateName(profile.name, MAX_NAME_LENGTH),
+          })}
         </AppText>
         <Touchable
           label={t('action.undo')}

@@ -41,6 +41,7 @@ export { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 export { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 export { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 export { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+export { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 export { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
 export { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 export { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';

@@ -30,10 +30,10 @@ export const getInitial = name => {
   return firstGrapheme.toUpperCase();
 };
 
-export const truncateName = name => {
+export const truncateName = (name, maxLength = SHORT_NAME_LENGTH) => {
   const graphemes = [...splitGraphemes(name)];
-  return graphemes.length > SHORT_NAME_LENGTH
-    ? `${graphemes.slice(0, SHORT_NAME_LENGTH - 1).join('')}…`
+  return graphemes.length > maxLength
+    ? `${graphemes.slice(0, maxLength - 1).join('')}…`
     : name;
 };
 

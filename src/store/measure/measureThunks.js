@@ -25,30 +25,43 @@ import {
 } from './measureSlice';
 
 /** Idempotent by id, so a retry cannot add a second record. */
-const commitMeasurement =
-  measurement =>
-  async (dispatch, _getState, { database, system }) => {
-    dispatch(markSaving(measurement));
-    const previous = await database.transaction(async tx => {
-      if ((await findMeasurement(tx, measurement.id)) === null) {
-        await insertMeasurements(tx, [measurement]);
-      }
-      return findPreviousMeasurement(tx, measurement);
-    });
+const writeMeasurement = (database, measurement) =>
+  database.transaction(async tx => {
+    if ((await findMeasurement(tx, measurement.id)) === null) {
+      await insertMeasurements(tx, [measurement]);
+    }
+    return {
+      measurement,
+      previous: await findPreviousMeasurement(tx, measurement),
+    };
+  });
+
+const confirmSave =
+  ({ measurement, previous }) =>
+  (dispatch, _getState, { system }) => {
     dispatch(markSaved({ measurement, previous }));
     dispatch(offerUndo({ operation: 'insert', measurement }));
     dispatch(invalidateTags([TAGS.MEASUREMENTS]));
     system.vibrate();
   };
 
-const saveDeviceMeasurement = measurement => async (dispatch, getState) => {
-  try {
-    await dispatch(commitMeasurement(measurement));
-  } catch {
-    const isShown = selectIsResultShown(getState(), measurement);
-    dispatch(isShown ? markUnsaved() : showWriteFailure());
-  }
-};
+const commitMeasurement =
+  (measurement, onWriteFailure) =>
+  (dispatch, _getState, { database }) => {
+    dispatch(markSaving(measurement));
+    return writeMeasurement(database, measurement).then(
+      saved => dispatch(confirmSave(saved)),
+      onWriteFailure,
+    );
+  };
+
+const saveDeviceMeasurement = measurement => (dispatch, getState) =>
+  dispatch(
+    commitMeasurement(measurement, () => {
+      const isShown = selectIsResultShown(getState(), measurement);
+      dispatch(isShown ? markUnsaved() : showWriteFailure());
+    }),
+  );
 
 export const switchProfile = profileId => (dispatch, getState) => {
   if (profileId !== selectMeasureProfileId(getState())) {
@@ -97,19 +110,18 @@ export const retrySave = () => async (dispatch, getState) => {
 /** Rejects when the write fails: the form keeps the typed height for a retry. */
 export const saveManualMeasurement =
   ({ profileId, heightCm, date }) =>
-  async dispatch => {
-    try {
-      await dispatch(
-        commitMeasurement({
-          id: createUuid(),
-          profileId,
-          heightCm,
-          measuredAt: getManualEntryTimestamp(date, Date.now()),
-          source: 'manual',
-        }),
-      );
-    } catch (error) {
-      dispatch(clearResult());
-      throw error;
-    }
+  dispatch => {
+    const measurement = {
+      id: createUuid(),
+      profileId,
+      heightCm,
+      measuredAt: getManualEntryTimestamp(date, Date.now()),
+      source: 'manual',
+    };
+    return dispatch(
+      commitMeasurement(measurement, error => {
+        dispatch(clearResult());
+        throw error;
+      }),
+    );
   };

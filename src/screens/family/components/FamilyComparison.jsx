@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Card from '../../../components/Card';
 import AgeChart from '../../../components/chart/AgeChart';
 import PeriodChart from '../../../components/chart/PeriodChart';
@@ -14,7 +14,7 @@ import { filterSinceBirth } from '../../../rules/chart/ageAxis';
 import { toggleItem } from '../../../utils/toggleItem';
 import LegendToggle from './LegendToggle';
 
-const CHART_HEIGHT = 360;
+const MAX_CHART_HEIGHT = 360;
 
 const hasRecords = ({ records }) => records.length > 0;
 
@@ -28,6 +28,10 @@ const filterChildLines = allLines =>
 
 const FamilyComparison = ({ allLines }) => {
   const { t } = useTranslation();
+  const chartHeight = Math.min(
+    MAX_CHART_HEIGHT,
+    useWindowDimensions().height / 2,
+  );
   const [hiddenIds, setHiddenIds] = useState([]);
   const [isByAge, setIsByAge] = useState(false);
   const { lines: periodLines, period, setPeriod } = usePeriodLines(allLines);
@@ -57,17 +61,17 @@ const FamilyComparison = ({ allLines }) => {
         <ChartPlaceholder
           title={t(`family.placeholder.${reason}.title`)}
           message={t(`family.placeholder.${reason}.message`)}
-          height={CHART_HEIGHT}
+          height={chartHeight}
         />
       );
     }
     return isByAge ? (
-      <AgeChart lines={plottedLines} height={CHART_HEIGHT} />
+      <AgeChart lines={plottedLines} height={chartHeight} />
     ) : (
       <PeriodChart
         lines={plottedLines}
         period={period}
-        height={CHART_HEIGHT}
+        height={chartHeight}
         hasNames
       />
     );

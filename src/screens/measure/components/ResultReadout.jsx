@@ -15,8 +15,10 @@ import { useProfile } from '../../../store/hooks';
 import { selectResult } from '../../../store/measure/measureSlice';
 import Caption from './Caption';
 import ChangeSummary from './ChangeSummary';
-import Ring from './Ring';
+import Ring, { useRingSize } from './Ring';
 import RingDigits from './RingDigits';
+
+const MIN_RING_SIZE_FOR_ICON = 220;
 
 const STYLES_BY_STATUS = {
   saving: { icon: faCircleNotch, tone: 'primaryText' },
@@ -30,6 +32,7 @@ const ResultReadout = () => {
   const { status, measurement, previous } = useSelector(selectResult);
   const profile = useProfile(measurement.profileId);
   const { icon, tone } = STYLES_BY_STATUS[status];
+  const isRingSmall = useRingSize() < MIN_RING_SIZE_FOR_ICON;
 
   useAnnouncement(
     status === 'saving'
@@ -43,9 +46,13 @@ const ResultReadout = () => {
   return (
     <>
       <Ring filledCount={STABLE_READING_COUNT} tone={tone}>
-        <View className="absolute top-[17%] flex-row items-center gap-1.5">
-          <Icon icon={icon} tone={tone} />
-          <AppText variant="strong" tone={tone} allowFontScaling={false}>
+        <View className="absolute top-[19%] flex-row items-center gap-1.5">
+          {isRingSmall ? null : <Icon icon={icon} tone={tone} />}
+          <AppText
+            variant={isRingSmall ? 'badge' : 'strong'}
+            tone={tone}
+            allowFontScaling={false}
+          >
             {t(`measure.result.${status}`)}
           </AppText>
         </View>
