@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { PROFILE_COLORS } from '../../src/constants/palette';
 import { DAYS_PER_YEAR, getIsoDate } from '../../src/rules/dates';
 
-const DAY_MS = 86400000;
-const YEAR_MS = DAYS_PER_YEAR * DAY_MS;
+const YEAR_MS = DAYS_PER_YEAR * millisecondsInDay;
 const MOUNT_HEIGHT_CM = 220;
 const DEVICE_ID = 'hall-sensor';
 
@@ -35,7 +35,7 @@ const createMeasurements = (person, { count, now, random }) =>
       profileId: person.name.toLowerCase(),
       heightCm: heightMm / 10,
       measuredAt: new Date(
-        now - yearsAgo * YEAR_MS - (2 + random() * 0.1) * DAY_MS,
+        now - yearsAgo * YEAR_MS - (2 + random() * 0.1) * millisecondsInDay,
       ).toISOString(),
       source: isManual ? 'manual' : 'device',
       deviceId: isManual ? null : DEVICE_ID,

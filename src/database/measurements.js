@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { deleteRow, insertRows, updateRow } from './statements';
 
 const TABLE = {
@@ -16,7 +17,7 @@ const TABLE = {
   ],
 };
 
-const MONTH_MS = 30 * 86400000;
+const MONTH_MS = 30 * millisecondsInDay;
 
 const NEWEST_FIRST = 'ORDER BY measuredAt DESC, sequence DESC';
 const OLDEST_FIRST = 'ORDER BY measuredAt, sequence';
@@ -91,10 +92,11 @@ export const listHeights = (executor, profileId) =>
     [profileId],
   );
 
-/** Returns { [profileId]: count }, without profiles that have no records. */
-export const countMeasurementsByProfile = async executor => {
-  const rows = await executor.execute(
-    'SELECT profileId, count(*) AS count FROM measurements GROUP BY profileId',
+/** Counts the records of `profileId`, or everyone's when it is null. */
+export const countMeasurements = async (executor, profileId) => {
+  const [{ count }] = await executor.execute(
+    'SELECT count(*) AS count FROM measurements WHERE ?1 IS NULL OR profileId = ?1',
+    [profileId],
   );
-  return Object.fromEntries(rows.map(row => [row.profileId, row.count]));
+  return count;
 };

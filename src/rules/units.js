@@ -6,7 +6,7 @@ export const convertCmToMm = centimetres => Math.round(centimetres * 10);
 
 export const convertMmToCm = millimetres => millimetres / 10;
 
-export const convertMmToTenthInches = millimetres =>
+const convertMmToTenthInches = millimetres =>
   Math.round((millimetres * 100) / 254);
 
 // Integer factors keep 52.5 in at exactly 1333.5 mm; 25.4 does not.

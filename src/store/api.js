@@ -1,6 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import {
-  countMeasurementsByProfile,
   listHeights,
   listHistory,
   listRecentMeasurements,
@@ -50,11 +49,6 @@ export const api = createApi({
     getFamilyHeights: defineQuery(build, [TAGS.MEASUREMENTS], database =>
       readForEachProfile(database, listHeights),
     ),
-    getRecordCounts: defineQuery(
-      build,
-      [TAGS.MEASUREMENTS],
-      countMeasurementsByProfile,
-    ),
   }),
 });
 
@@ -80,8 +74,4 @@ export const selectRecentMeasurements = createDataSelector(
   api.endpoints.getRecentMeasurements,
 );
 
-export const {
-  useGetFamilyHeightsQuery,
-  useGetHistoryQuery,
-  useGetRecordCountsQuery,
-} = api;
+export const { useGetFamilyHeightsQuery, useGetHistoryQuery } = api;

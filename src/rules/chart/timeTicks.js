@@ -1,18 +1,37 @@
 import { add } from 'date-fns/add';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+} from 'date-fns/constants';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfHour } from 'date-fns/startOfHour';
 import { startOfYear } from 'date-fns/startOfYear';
 
-const DAY_MS = 86400000;
-
 // `ms` is each unit's shortest length, so labels are never closer than planned.
 const UNITS = {
-  minutes: { ms: 60000, steps: [2, 5, 10, 15, 30], getOrigin: startOfHour },
-  hours: { ms: 3600000, steps: [1, 2, 3, 6, 12], getOrigin: startOfDay },
-  days: { ms: DAY_MS, steps: [1, 2, 3, 5, 7, 10, 14], getOrigin: startOfDay },
-  months: { ms: 28 * DAY_MS, steps: [1, 2, 3, 6], getOrigin: startOfYear },
+  minutes: {
+    ms: millisecondsInMinute,
+    steps: [2, 5, 10, 15, 30],
+    getOrigin: startOfHour,
+  },
+  hours: {
+    ms: millisecondsInHour,
+    steps: [1, 2, 3, 6, 12],
+    getOrigin: startOfDay,
+  },
+  days: {
+    ms: millisecondsInDay,
+    steps: [1, 2, 3, 5, 7, 10, 14],
+    getOrigin: startOfDay,
+  },
+  months: {
+    ms: 28 * millisecondsInDay,
+    steps: [1, 2, 3, 6],
+    getOrigin: startOfYear,
+  },
   years: {
-    ms: 365 * DAY_MS,
+    ms: 365 * millisecondsInDay,
     steps: [1, 2, 3, 5, 10, 20, 50],
     getOrigin: startOfYear,
   },
@@ -31,9 +50,9 @@ export const LABEL_WIDTHS = {
 const getLabelStyle = (unit, spanMs) => {
   switch (unit) {
     case 'days':
-      return spanMs <= 8 * DAY_MS ? 'weekdayShort' : 'dayMonth';
+      return spanMs <= 8 * millisecondsInDay ? 'weekdayShort' : 'dayMonth';
     case 'months':
-      return spanMs <= 366 * DAY_MS ? 'month' : 'monthYear';
+      return spanMs <= 366 * millisecondsInDay ? 'month' : 'monthYear';
     case 'years':
       return 'year';
     default:

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { foldText } from './foldText';
 import { MONTH_PATTERNS } from './vocabulary';
 
 const MAX_CELL_LENGTH = 80;
-const DAY_MS = 86400000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 const TIME_START_PATTERN =
@@ -14,7 +14,7 @@ const SERIAL_PATTERN = /^[2-6]\d{4}([.,]\d+)?$/;
 
 const convertSerialToIso = text => {
   const serial = Number(text.replace(',', '.'));
-  const seconds = Math.round((serial * DAY_MS) / 1000);
+  const seconds = Math.round((serial * millisecondsInDay) / 1000);
   const iso = new Date(SPREADSHEET_EPOCH + seconds * 1000).toISOString();
   return iso.slice(0, Number.isInteger(serial) ? 10 : 19).toLowerCase();
 };

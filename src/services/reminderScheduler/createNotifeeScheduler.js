@@ -1,11 +1,11 @@
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { PALETTES } from '../../constants/palette';
 import { getNextOccurrence } from '../../rules/reminders';
 import { createNotifeePressSource } from './createNotifeePressSource';
 
 const CHANNEL_ID = 'reminders';
-const WEEK_MS = 168 * 3600000;
 // Android may deliver an inexact alarm up to an hour late.
-const DELIVERY_WINDOW_MS = 3600000;
+const DELIVERY_WINDOW_MS = millisecondsInHour;
 // Notifee rejects a timestamp that has passed by the time it validates it.
 const MIN_LEAD_TIME_MS = 1000;
 
@@ -15,8 +15,10 @@ const escapeHtml = text =>
 // Android repeats every 168 hours, so daylight saving or travel shifts the hour.
 const hasTriggerDrifted = (timestamp, schedule, now) => {
   const mayBeUndelivered =
-    timestamp <= now && (now - timestamp) % WEEK_MS < DELIVERY_WINDOW_MS;
-  const offsetMs = (getNextOccurrence(schedule, now) - timestamp) % WEEK_MS;
+    timestamp <= now &&
+    (now - timestamp) % millisecondsInWeek < DELIVERY_WINDOW_MS;
+  const offsetMs =
+    (getNextOccurrence(schedule, now) - timestamp) % millisecondsInWeek;
   return offsetMs !== 0 && !mayBeUndelivered;
 };
 

@@ -1,4 +1,5 @@
 import {
+  countMeasurements,
   deleteMeasurement,
   findMeasurement,
   updateMeasurement,
@@ -32,3 +33,8 @@ export const removeRecord =
       dispatch(invalidateTags([TAGS.MEASUREMENTS]));
     }
   };
+
+export const countRecords =
+  profileId =>
+  (_dispatch, _getState, { database }) =>
+    countMeasurements(database, profileId);

@@ -1,20 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
+import { useDeletionDialog } from '../../../components/useDeletionDialog';
 import { faTrashCan } from '../../../constants/icons';
-import { useGetRecordCountsQuery } from '../../../store/api';
 
 const DeleteProfileButton = ({ profile, onConfirm }) => {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const { data: recordCounts } = useGetRecordCountsQuery();
-  const count = recordCounts?.[profile.id] ?? 0;
-  // Without the count, the dialog would understate what is lost.
-  const isDialogOpen = isOpen && recordCounts !== undefined;
+  const { isOpen, recordCount, openDialog, closeDialog } = useDeletionDialog(
+    profile.id,
+  );
 
   const handleConfirm = () => {
-    setIsOpen(false);
+    closeDialog();
     onConfirm();
   };
 
@@ -23,15 +20,15 @@ const DeleteProfileButton = ({ profile, onConfirm }) => {
       <Button
         label={t('action.delete')}
         variant="dangerOutline"
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
       />
       <Dialog
-        isOpen={isDialogOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={isOpen}
+        onClose={closeDialog}
         icon={faTrashCan}
         tone="danger"
         title={t('profileForm.delete.title', { name: profile.name })}
-        message={t('profileForm.delete.message', { count })}
+        message={t('profileForm.delete.message', { count: recordCount })}
       >
         <Button
           label={t('action.delete')}

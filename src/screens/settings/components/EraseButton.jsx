@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
-import { useFocusedQuery } from '../../../components/useFocusedQuery';
+import { useDeletionDialog } from '../../../components/useDeletionDialog';
 import { faTrashCan } from '../../../constants/icons';
 import { ROUTES } from '../../../constants/routes';
-import { selectReminders, useGetRecordCountsQuery } from '../../../store/api';
+import { selectReminders } from '../../../store/api';
 import { eraseAllData } from '../../../store/data/eraseThunks';
 import { useProfiles, useWriteDispatch } from '../../../store/hooks';
 import { selectNotice } from '../../../store/notice/noticeSlice';
@@ -22,28 +21,21 @@ const EraseButton = () => {
   const dispatchWrite = useWriteDispatch();
   const { isExporting, runExport } = useExport();
   const lastExportText = useLastExportText();
-  const [isOpen, setIsOpen] = useState(false);
-
+  const { isOpen, recordCount, openDialog, closeDialog } =
+    useDeletionDialog(null);
   const profileCount = useProfiles().length;
   const reminderCount = useSelector(selectReminders).length;
-  const { data: recordCounts } = useFocusedQuery(useGetRecordCountsQuery);
-  const recordCount = Object.values(recordCounts ?? {}).reduce(
-    (a, b) => a + b,
-    0,
-  );
-  // Without the counts, the dialog would understate what is lost.
-  const isDialogOpen = isOpen && recordCounts !== null;
 
   const handleExport = async () => {
     await runExport();
     // The dialog would cover the notice that the backup failed.
     if (selectNotice(store.getState())?.isError) {
-      setIsOpen(false);
+      closeDialog();
     }
   };
 
   const handleErase = async () => {
-    setIsOpen(false);
+    closeDialog();
     if (await dispatchWrite(eraseAllData())) {
       navigation.reset({ index: 0, routes: [{ name: ROUTES.WELCOME }] });
     }
@@ -54,11 +46,11 @@ const EraseButton = () => {
       <Button
         label={t('settings.erase.action')}
         variant="dangerOutline"
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
       />
       <Dialog
-        isOpen={isDialogOpen}
-        onClose={() => setIsOpen(false)}
+        isOpen={isOpen}
+        onClose={closeDialog}
         icon={faTrashCan}
         tone="danger"
         title={t('settings.erase.title')}
