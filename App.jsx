@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { FormatterProvider } from './src/context/FormatterContext';
+import { PressCooldownProvider } from './src/context/PressCooldownContext';
 import { ThemeView } from './src/context/ThemeContext';
 import { createI18n } from './src/localization/createI18n';
 import ErrorBoundary from './src/screens/recovery/ErrorBoundary';
@@ -60,9 +61,11 @@ const App = ({ services, safeAreaMetrics = initialWindowMetrics }) => {
         <I18nextProvider i18n={i18n}>
           <ThemeView scheme={isDark ? 'dark' : 'light'}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary onError={handleRenderError}>
-              <Session services={services} i18n={i18n} />
-            </ErrorBoundary>
+            <PressCooldownProvider>
+              <ErrorBoundary onError={handleRenderError}>
+                <Session services={services} i18n={i18n} />
+              </ErrorBoundary>
+            </PressCooldownProvider>
           </ThemeView>
         </I18nextProvider>
       </SafeAreaProvider>

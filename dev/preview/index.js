@@ -10,6 +10,10 @@ import ControlPanel from './panel/ControlPanel';
 
 const RADIO_LATENCY_MS = 150;
 
+// The simulated person steps aside for a calibration, as the app asks them to.
+const isCalibrationShown = () =>
+  document.querySelector('[aria-modal] [role="progressbar"]') !== null;
+
 const startPreview = async () => {
   const [SQL, storage] = await Promise.all([
     initSqlJs({ locateFile: fileName => `/${fileName}` }),
@@ -23,6 +27,7 @@ const startPreview = async () => {
     chooseFile,
     onShare: downloadFile,
     initialLocale: createLocaleReader(localize)(),
+    isFloorClear: isCalibrationShown,
     latencyMs: RADIO_LATENCY_MS,
   });
 

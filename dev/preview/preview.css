@@ -118,6 +118,6 @@ body {
   scroll-snap-type: y mandatory;
 }
 
-[data-testid='wheel'] [role='radio'] {
+[data-testid='wheel'] [tabindex] {
   scroll-snap-align: center;
 }

@@ -23,7 +23,7 @@ const CONNECT_FAILURES = [
  * A DeviceLink without Bluetooth, and the `controls` that drive it.
  * `latencyMs` delays discovery and connecting; at 0 they need no timer.
  */
-export const createFakeDeviceLink = ({ latencyMs = 0 } = {}) => {
+export const createFakeDeviceLink = ({ latencyMs = 0, isFloorClear } = {}) => {
   let nearbyDevices = DEFAULT_NEARBY_DEVICES;
   let failure = null;
   let connectedId = null;
@@ -32,7 +32,7 @@ export const createFakeDeviceLink = ({ latencyMs = 0 } = {}) => {
   const readingEmitter = createEmitter();
   const disconnectEmitter = createEmitter();
   const bluetoothEnabledEmitter = createEmitter();
-  const sensor = createFakeSensor(readingEmitter.emit);
+  const sensor = createFakeSensor(readingEmitter.emit, isFloorClear);
   const scanner = createFakeScanner({
     latencyMs,
     getFailure: () => failure,

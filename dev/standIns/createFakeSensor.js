@@ -18,7 +18,7 @@ const createDefaultState = () => ({
 });
 
 /** The reading stream of the fake DeviceLink. */
-export const createFakeSensor = onReading => {
+export const createFakeSensor = (onReading, isFloorClear = () => false) => {
   let state = createDefaultState();
   let timer = null;
 
@@ -52,7 +52,7 @@ export const createFakeSensor = onReading => {
     getReading: index =>
       generateReading({
         index,
-        personHeightCm: state.personHeightCm,
+        personHeightCm: isFloorClear() ? null : state.personHeightCm,
         mountHeightCm: state.mountHeightCm,
       }),
     readingCount: Infinity,

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useColors } from '../context/ThemeContext';
 import AppText from './AppText';
+import DoubleTapGuard from './DoubleTapGuard';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -28,25 +29,27 @@ const Button = ({
   const height = isCompact ? 'min-h-[46px]' : 'min-h-[54px]';
 
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      disabled={isBusy}
-      aria-busy={isBusy}
-      containerClassName={className}
-      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${height} ${surface}`}
-    >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : null}
-      {icon && !isBusy ? <Icon icon={icon} tone={tone} /> : null}
-      <AppText
-        variant={isCompact ? 'strong' : 'heading'}
-        tone={tone}
-        numberOfLines={2}
-        className="shrink text-center"
+    <DoubleTapGuard className={className}>
+      <Touchable
+        label={label}
+        onPress={onPress}
+        disabled={isBusy}
+        aria-busy={isBusy}
+
+        className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${height} ${surface}`}
       >
-        {label}
-      </AppText>
-    </Touchable>
+        {isBusy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : null}
+        {icon && !isBusy ? <Icon icon={icon} tone={tone} /> : null}
+        <AppText
+          variant={isCompact ? 'strong' : 'heading'}
+          tone={tone}
+          numberOfLines={2}
+          className="shrink text-center"
+        >
+          {label}
+        </AppText>
+      </Touchable>
+    </DoubleTapGuard>
   );
 };
 

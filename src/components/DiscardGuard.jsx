@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { faTriangleExclamation } from '../constants/icons';
-import Button from './Button';
-import Dialog from './Dialog';
+import ConfirmDialog from './ConfirmDialog';
 
 /** While `isActive`, asks before any navigation removes the screen. */
 const DiscardGuard = ({ isActive }) => {
@@ -13,13 +12,8 @@ const DiscardGuard = ({ isActive }) => {
 
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
-  const handleDiscard = () => {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  };
-
   return (
-    <Dialog
+    <ConfirmDialog
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       icon={faTriangleExclamation}
@@ -27,13 +21,9 @@ const DiscardGuard = ({ isActive }) => {
       title={t('discard.title')}
       message={t('discard.message')}
       cancelLabel={t('discard.stay')}
-    >
-      <Button
-        label={t('action.discard')}
-        variant="danger"
-        onPress={handleDiscard}
-      />
-    </Dialog>
+      confirmLabel={t('action.discard')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+    />
   );
 };
 

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ThemeView, useScheme } from '../context/ThemeContext';
+import DoubleTapGuard from './DoubleTapGuard';
 
 /** A modal layer over a scrim. Android's back button calls `onClose`. */
 const Overlay = ({ isOpen, onClose, label, children }) => {
@@ -24,9 +25,12 @@ const Overlay = ({ isOpen, onClose, label, children }) => {
       {/* A modal is a separate root for gestures and colour variables. */}
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <ThemeView scheme={scheme}>
-          <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+          <DoubleTapGuard
+            className="flex-1 bg-scrim"
+            onAccessibilityEscape={onClose}
+          >
             {children}
-          </View>
+          </DoubleTapGuard>
         </ThemeView>
       </GestureHandlerRootView>
     </Modal>

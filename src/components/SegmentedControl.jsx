@@ -3,7 +3,13 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** @param {Array<{value: *, label: string}>} options */
-const SegmentedControl = ({ label, options, value, onChange }) => (
+const SegmentedControl = ({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+}) => (
   <View
     role="radiogroup"
     aria-label={label}
@@ -18,8 +24,8 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
           label={option.label}
           aria-checked={isSelected}
           onPress={() => onChange(option.value)}
-          containerClassName="min-h-11 min-w-14 shrink grow py-1"
-          className={`items-center justify-center rounded-[11px] px-2 ${isSelected ? 'bg-primary' : 'bg-track'}`}
+          containerClassName={`min-h-11 min-w-14 shrink py-1 ${isCompact ? '' : 'grow'}`}
+          className={`min-h-9 items-center justify-center rounded-[11px] px-2 ${isSelected ? 'bg-primary' : 'bg-track'}`}
         >
           <AppText
             variant="strong"

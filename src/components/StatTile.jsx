@@ -8,7 +8,11 @@ const StatTile = ({ value, caption, onPress }) => (
   <View className="flex-1">
     <Card
       className="grow px-3.5 py-3"
-      {...(onPress && { onPress, containerClassName: 'grow' })}
+      {...(onPress && {
+        onPress,
+        containerClassName: 'grow',
+        isStretched: true,
+      })}
     >
       <View className="flex-row items-center gap-1.5">
         <AppText variant="figure" className="shrink">

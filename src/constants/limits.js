@@ -5,6 +5,7 @@ export const STABLE_READING_COUNT = 5;
 export const STABLE_SPREAD_MM = 5;
 export const RUN_TIMEOUT_MS = 20000;
 export const UNDO_TIMEOUT_MS = 10000;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export const LARGE_CHANGE_MM = 50;
 export const LARGE_CHILD_DECREASE_MM = 20;

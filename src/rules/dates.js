@@ -59,6 +59,9 @@ export const getApproximateSpan = (fromTimestamp, toTimestamp) => {
     : { unit: 'years', count: Math.round(dayCount / DAYS_PER_YEAR) };
 };
 
+export const isBeforeBirth = (isoDate, { birthDate }) =>
+  birthDate !== null && isoDate < birthDate;
+
 export const isFutureDate = (isoDate, now) => isoDate > getIsoDate(now);
 
 /** A manual entry is dated `now` for today and local noon for an earlier day. */

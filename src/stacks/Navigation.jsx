@@ -59,6 +59,8 @@ const Navigation = () => {
         initialRouteName={onboardingDone ? ROUTES.HOME : ROUTES.WELCOME}
         screenOptions={{
           headerShown: false,
+          // iOS 26 swipes back from anywhere, which would fight the graph cursor.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}
       >

@@ -66,6 +66,11 @@ export const createHeightFormatter = (t, unit) => {
       ? String(length)
       : `${Math.floor(length / 12)}′ ${length % 12}″`.replace('.', decimalMark);
 
+  const formatCompactHeight = heightCm => {
+    const { cm, feet, inches } = getHeightInput(heightCm);
+    return isMetric ? cm : `${feet}′ ${inches}″`;
+  };
+
   const formatLimit = limitMm =>
     isMetric
       ? `${convertMmToCm(limitMm)} ${symbols.cm}`
@@ -79,6 +84,7 @@ export const createHeightFormatter = (t, unit) => {
   return {
     unit,
     formatChange,
+    formatCompactHeight,
     formatGrowth,
     formatHeight,
     formatHeightTick,

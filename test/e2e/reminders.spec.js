@@ -46,12 +46,10 @@ test('acceptance 10: without permission, a banner says how to enable it', async 
 
 test('scrolling the hour wheel sets the time', async ({ app }) => {
   await fillNewReminder(app);
-  const hourWheel = app.getControl('Hour', 'radiogroup');
+  const hourWheel = app.getControl('Hour', 'slider');
   await hourWheel.hover();
   await app.page.mouse.wheel(0, -88);
-  await expect(hourWheel.getByRole('radio', { checked: true })).toHaveText(
-    '17',
-  );
+  await expect(hourWheel).toHaveAttribute('aria-valuetext', '17');
   await app.pressControl('Save');
   await expect(app.getText('17:00')).toBeVisible();
 });
@@ -64,4 +62,11 @@ test("one tap saves a height from a person's notification", async ({ app }) => {
   await pressNotification(app);
   await app.pressControl('Start');
   await expect(app.getText("Added to Mina's history")).toBeVisible();
+});
+
+test('tapping a wheel item selects it', async ({ app }) => {
+  await fillNewReminder(app);
+  const minuteWheel = app.getControl('Minute', 'slider');
+  await minuteWheel.getByText('01').click();
+  await expect(minuteWheel).toHaveAttribute('aria-valuetext', '01');
 });

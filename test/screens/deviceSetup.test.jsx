@@ -126,9 +126,10 @@ describe('calibration', () => {
 
   it('stores the median floor distance as the mount height', async () => {
     await calibrateWith([2184, 2180, 2183, 2181, 2185]);
+    const calibratedAt = new Date().toISOString();
     expect(await saveAndReadDevice()).toMatchObject({
       mountHeightCm: 218.3,
-      calibratedAt: new Date().toISOString(),
+      calibratedAt,
     });
   });
 

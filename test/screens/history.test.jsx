@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createHousehold, createRecord, MINA, THEO } from '../support/fixtures';
 import {
   expectText,
-  pickWheelItem,
+  adjustWheel,
   pressControl,
   renderApp,
   runAndFlush,
@@ -92,7 +92,7 @@ describe('editing a record', () => {
   it('blocks a time in the future', async () => {
     jest.setSystemTime(new Date('2027-01-06T10:00'));
     await pressControl(/^Time/);
-    await pickWheelItem('Hour', '11');
+    await adjustWheel('Hour', 2);
     await pressControl('Done');
     await pressControl('Save');
     expectText('That time is in the future.');

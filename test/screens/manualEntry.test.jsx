@@ -1,4 +1,4 @@
-import { createHousehold } from '../support/fixtures';
+import { createHousehold, MINA } from '../support/fixtures';
 import {
   expectText,
   pressControl,
@@ -11,7 +11,11 @@ installFakeTimers();
 
 const openManualEntry = async (unit = 'cm') => {
   const controls = await renderApp(
-    createHousehold({ device: null, settings: { unit } }),
+    createHousehold({
+      profiles: [{ ...MINA, birthDate: '2027-01-02' }],
+      device: null,
+      settings: { unit },
+    }),
   );
   await pressControl('Measure');
   await pressControl('Enter manually');
@@ -48,6 +52,15 @@ describe('manual entry', () => {
     await typeText('Height', text);
     await pressControl('Save');
     expectText(message);
+  });
+
+  it('blocks a date before birth', async () => {
+    await openManualEntry();
+    await typeText('Height', '50');
+    await pressControl('Date, Today');
+    await pressControl('1');
+    await pressControl('Save');
+    expectText("That is before Mina's birth date.");
   });
 
   it('takes feet and inches when that is the unit', async () => {

@@ -6,7 +6,7 @@ import {
   expectNoText,
   expectText,
   launchApp,
-  pickWheelItem,
+  adjustWheel,
   pressControl,
   renderApp,
   runAndFlush,
@@ -65,8 +65,8 @@ describe('a first reminder', () => {
     controls.system.setLocale({ uses24HourClock: false });
     await returnToForeground();
     await openNewReminder();
-    await pickWheelItem('Hour', '12');
-    await pickWheelItem('AM or PM', 'AM');
+    await adjustWheel('Hour', -7);
+    await adjustWheel('AM or PM', -1);
     await saveWithDays('Sunday');
     expectText('12:00 AM');
     expect(await getReminders()).toMatchObject([

@@ -77,7 +77,7 @@ const FLOWS = {
     'Save',
   ],
   'switching a reminder': ['Reminders', createPressStep(/19:00/, 'switch')],
-  'deleting a reminder': ['Reminders', /^19:00/, 'Delete'],
+  'deleting a reminder': ['Reminders', /^19:00/, 'Delete', 'Delete'],
   'changing the unit': ['Settings', createPressStep('ft/in', 'radio')],
   'changing the language': [
     'Settings',

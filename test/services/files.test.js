@@ -2,11 +2,13 @@ import { createFiles } from '../../src/services/files/createFiles';
 import { createSimulatedFs } from '../support/createSimulatedFs';
 
 let files;
+let platform;
 let controls;
 
 beforeEach(() => {
+  platform = { OS: 'ios' };
   const libraries = createSimulatedFs();
-  files = createFiles(libraries);
+  files = createFiles({ ...libraries, platform });
   controls = libraries.controls;
 });
 
@@ -21,9 +23,13 @@ describe('shareCsv', () => {
     expect(controls.listFiles()).toEqual(['/cache/csv/a.csv']);
   });
 
-  it('resolves when the sheet is cancelled', async () => {
+  it.each([
+    ['ios', 'cancelled'],
+    ['android', 'shared'],
+  ])('resolves a dismissal on %s as %s', async (OS, expected) => {
+    platform.OS = OS;
     controls.cancelShare();
-    expect(await files.shareCsv('a.csv', 'text')).toBe('cancelled');
+    expect(await files.shareCsv('a.csv', 'text')).toBe(expected);
   });
 });
 

@@ -3,7 +3,11 @@ import { getNameError, normalizeName } from '../../src/rules/profile';
 import { eraseAllData } from '../../src/store/data/eraseThunks';
 import { exportCsv } from '../../src/store/data/exportThunks';
 import { selectImport } from '../../src/store/data/importSlice';
-import { pickImportFile, saveImport } from '../../src/store/data/importThunks';
+import {
+  answerImportQuestion,
+  pickImportFile,
+  saveImport,
+} from '../../src/store/data/importThunks';
 import { editRecord } from '../../src/store/records/recordThunks';
 import { createTestStore } from '../support/createTestStore';
 import {
@@ -77,8 +81,23 @@ describe('importing a spreadsheet', () => {
 
   it('asks which person is meant when two share the name', async () => {
     await store.controls.seed({ profiles: [MINA, { name: 'Mina' }] });
-    expect((await reviewText(SPREADSHEET)).question.type).toBe('sameName');
+    expect((await reviewText(SPREADSHEET)).question.type).toBe('person');
   });
+
+  it.each([
+    [MINA.id, false],
+    [null, true],
+  ])(
+    'asks about a similar name; the answer %p gives isNew %s',
+    async (answer, isNew) => {
+      const { question } = await reviewText('Date,Mina Park\n2025-03-14,112.4');
+      store.dispatch(answerImportQuestion(question, answer));
+      await jest.advanceTimersByTimeAsync(100);
+      expect(selectImport(store.getState()).review.plan).toMatchObject([
+        { isNew },
+      ]);
+    },
+  );
 
   it('leaves the database as it was after a failure midway', async () => {
     const dataBefore = await store.controls.dump();

@@ -1,4 +1,14 @@
 const { testEnvironment } = require('@react-native/jest-preset');
 const withTimeZoneControl = require('./withTimeZoneControl');
 
-module.exports = withTimeZoneControl(require(testEnvironment));
+class ReactNativeEnvironment extends withTimeZoneControl(
+  require(testEnvironment),
+) {
+  async setup() {
+    await super.setup();
+    // yoga-layout uses import.meta, which Jest's module loader rejects.
+    this.global.importYoga = () => import('yoga-layout');
+  }
+}
+
+module.exports = ReactNativeEnvironment;

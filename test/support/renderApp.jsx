@@ -1,11 +1,6 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/constants/limits';
 import { createTestStandIns } from './createTestStandIns';
 import { createHousehold } from './fixtures';
 import { flushPromises } from './timers';
@@ -39,11 +34,16 @@ export const renderApp = async (data = createHousehold()) => {
   return controls;
 };
 
-/** Presses the last match, which is the one in an open dialog, if any. */
-export const pressControl = (name, role = 'button') =>
-  runAndFlush(() => {
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  });
+/**
+ * Presses the last match, which is the one in an open dialog, if any. It waits
+ * first, as a person would, so that the press is not a double tap.
+ */
+export const pressControl = async (name, role = 'button') => {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await runAndFlush(() =>
+    fireEvent.press(screen.getAllByRole(role, { name }).at(-1)),
+  );
+};
 
 export const typeText = (label, text) =>
   runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -54,7 +54,14 @@ export const expectText = text =>
 export const expectNoText = text =>
   expect(screen.queryAllByText(text)).toHaveLength(0);
 
-export const pickWheelItem = (wheelLabel, name) =>
-  runAndFlush(() =>
-    fireEvent.press(within(screen.getByLabelText(wheelLabel)).getByText(name)),
-  );
+/** Moves a wheel by `stepCount` items, as a screen reader does. */
+export const adjustWheel = async (label, stepCount) => {
+  const actionName = stepCount > 0 ? 'increment' : 'decrement';
+  for (let step = 0; step < Math.abs(stepCount); step += 1) {
+    await runAndFlush(() =>
+      fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      }),
+    );
+  }
+};

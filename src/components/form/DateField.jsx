@@ -3,18 +3,23 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { faCalendarDay, faXmark } from '../../constants/icons';
 import { useFormatter } from '../../context/FormatterContext';
-import { getLocalTimestamp, isFutureDate } from '../../rules/dates';
+import {
+  getLocalTimestamp,
+  isBeforeBirth,
+  isFutureDate,
+} from '../../rules/dates';
 import IconButton from '../IconButton';
 import Sheet from '../Sheet';
 import Calendar from './Calendar';
 import Field from './Field';
 import PickerButton from './PickerButton';
 
-/** The form value is an ISO date that is not in the future, or null. */
+/** The form value is null, or an ISO date from `profile`'s birth up to today. */
 const DateField = ({
   name,
   label,
   hint,
+  profile,
   dependentField,
   isOptional = false,
 }) => {
@@ -22,10 +27,14 @@ const DateField = ({
   const { formatRelativeLongDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
-  const validateDate = date =>
-    date !== null && isFutureDate(date, Date.now())
-      ? t('dateField.future')
+  const validateDate = date => {
+    if (date !== null && isFutureDate(date, Date.now())) {
+      return t('dateField.future');
+    }
+    return profile && isBeforeBirth(date, profile)
+      ? t('dateField.beforeBirth', { name: profile.name })
       : true;
+  };
 
   const { field, fieldState } = useController({
     name,

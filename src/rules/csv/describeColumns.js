@@ -15,7 +15,7 @@ const CONTENT_TESTS = {
 
 const hasDate = ({ cells }) => cells.some(parseDateCell);
 
-const isHeaderRow = row =>
+export const isHeaderRow = row =>
   !hasDate(row) &&
   row.cells.filter(Boolean).length > 1 &&
   row.cells.some(cell => classifyHeader(cell).role === 'date');

@@ -34,14 +34,24 @@ const pickSoleColumn = (type, candidates, answers) =>
     ? askForColumn(type, candidates, answers)
     : { column: candidates[0] };
 
-const pickDateColumn = (columns, answers) => {
+const listDateColumns = columns => {
   const labelled = filterByRole(columns, 'date');
   const withDates = labelled.filter(({ content }) => content === 'date');
   const candidates = [withDates, filterUnknown(columns, 'date'), labelled].find(
     list => list.length > 0,
   );
-  return pickSoleColumn('dateColumn', candidates ?? [], answers);
+  return candidates ?? [];
 };
+
+/** True when two date columns each have a column of heights to their right. */
+const hasSideBySideTables = (columns, dateColumns) =>
+  dateColumns.filter(({ index }, position) =>
+    columns
+      .slice(index + 1, dateColumns[position + 1]?.index)
+      .some(
+        ({ role, content }) => content === 'height' && role !== 'unrelated',
+      ),
+  ).length > 1;
 
 const pickNameColumn = (columns, answers) => {
   const labelled = filterByRole(columns, 'name').filter(
@@ -100,7 +110,11 @@ const pickHeightSources = (columns, hasNameColumn, answers) => {
  * @returns {{indexes, heightSources, columnCount} | {question} | {refusal}}
  */
 export const detectLayout = (columns, answers) => {
-  const date = pickDateColumn(columns, answers);
+  const dateColumns = listDateColumns(columns);
+  if (hasSideBySideTables(columns, dateColumns)) {
+    return { refusal: { reason: 'severalTables' } };
+  }
+  const date = pickSoleColumn('dateColumn', dateColumns, answers);
   if (!date.column) {
     return date.question ? date : { refusal: { reason: 'noDates' } };
   }

@@ -26,15 +26,15 @@ export const settleHeightUnit = (amounts, answer) => {
   const onlyCm = sorted.filter(
     amount => fitsUnit(amount, 'cm') && !fitsUnit(amount, 'in'),
   );
+  const ambiguous = possibleInches.filter(amount => fitsUnit(amount, 'cm'));
   if (
     possibleInches.length === 0 ||
-    onlyCm.length > possibleInches.length ||
+    (ambiguous.length === 0 && onlyCm.length > possibleInches.length) ||
     onlyCm[0] <= possibleInches.at(-1) * MAX_STEP_RATIO
   ) {
     return { unit: 'cm' };
   }
 
-  const ambiguous = possibleInches.filter(amount => fitsUnit(amount, 'cm'));
   const onlyInches = possibleInches.filter(amount => !fitsUnit(amount, 'cm'));
   if (
     onlyCm.length === 0 &&

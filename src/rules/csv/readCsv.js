@@ -1,6 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import { settleDateOrder } from './dateOrder';
-import { describeColumns } from './describeColumns';
+import { describeColumns, isHeaderRow } from './describeColumns';
 import { detectLayout } from './detectLayout';
 import { extractEntries } from './extractEntries';
 import { groupByPerson } from './groupByPerson';
@@ -24,6 +24,16 @@ const listUnitlessAmounts = entries =>
   entries
     .filter(({ date, height }) => date && height?.unit === null)
     .map(({ height }) => height.amount);
+
+// Under a second header, rows may be another person's or in another column order.
+const hasStackedTables = (dataRows, columns, { indexes, hasNames }) =>
+  dataRows
+    .filter(row => !/\d/.test(row.cells[indexes.date]) && isHeaderRow(row))
+    .some(
+      ({ cells }) =>
+        !hasNames ||
+        columns.some(({ header, index }) => cells[index] !== header),
+    );
 
 /**
  * Reads a spreadsheet of heights. Where the file is ambiguous it returns one
@@ -49,6 +59,9 @@ export const readCsv = (text, { now, answers = {} }) => {
   const hasNames =
     layout.indexes.name !== undefined ||
     layout.heightSources[0].personName !== undefined;
+  if (hasStackedTables(dataRows, columns, { ...layout, hasNames })) {
+    return { refusal: { reason: 'severalTables' } };
+  }
   if (!hasNames && answers.owner === undefined) {
     return { question: { type: 'owner', options: [] } };
   }

@@ -17,7 +17,7 @@ export const COLUMN_ROLES = createLookup({
     measurement date, datum, tag, messdatum, fecha, dia, jour, 날짜, 일자, 일시,
     측정일`,
   time: 'time, time day, uhrzeit, zeit, hora, heure, 시간, 시각',
-  height: `height, length, stature, body height, grosse, groesse, korpergrosse,
+  height: `height, ht, length, stature, body height, grosse, groesse, korpergrosse,
     lange, altura, estatura, talla, taille, hauteur, 키, 신장`,
   birthDate: `birth date, date birth, birthdate, birthday, born, dob, geburtsdatum,
     geburtstag, geboren, fecha nacimiento, nacimiento, date naissance, naissance,
@@ -50,7 +50,7 @@ export const FILLER_WORDS = [
 export const UNRELATED_WORDS = createLookup({
   unrelated: `id, no, nr, #, index, row, note, notes, comment, comments, remarks,
     tags, last, surname, age, years, months, weight, kg, lb, lbs, bmi, head, shoe,
-    percentile, %, growth, change, diff, difference, total, average, notiz,
+    wt, clothes, clothing, percentile, %, growth, change, diff, difference, total, average, notiz,
     notizen, bemerkung, kommentar, nachname, alter, gewicht, kopfumfang,
     schuhgrosse, perzentile, nota, notas, apellido, edad, peso, percentil,
     remarque, remarques, commentaire, poids, pointure, 번호, 메모, 비고, 나이,

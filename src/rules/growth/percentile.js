@@ -1,4 +1,6 @@
-import { getAge, getAgeInDays } from '../dates';
+import { addDays } from 'date-fns/addDays';
+import { filterSinceBirth } from '../chart/ageAxis';
+import { getAge, getAgeInDays, getLocalTimestamp } from '../dates';
 import {
   computeHeightAtZScore,
   computeZScore,
@@ -51,6 +53,17 @@ export const computePercentile = (
     heightCm + (needsLyingLength ? LYING_MINUS_STANDING_CM : 0),
   );
   return zScore === null ? null : 100 * computeNormalCdf(zScore);
+};
+
+/** Keeps the records taken at an age that WHO's tables cover. */
+export const filterOnTables = (records, birthDate) => {
+  const end = addDays(
+    getLocalTimestamp(birthDate, '00:00'),
+    LAST_AGE_DAYS + 1,
+  ).getTime();
+  return filterSinceBirth(records, birthDate).filter(
+    ({ measuredAt }) => measuredAt < end,
+  );
 };
 
 /** @returns {{position: 'below' | 'within' | 'above', rank: number}} */

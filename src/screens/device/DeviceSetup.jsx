@@ -21,7 +21,7 @@ import DevicePicker from './components/DevicePicker';
 import LowMountWarning from './components/LowMountWarning';
 import MountHeightCard from './components/MountHeightCard';
 
-const DeviceSetup = () => {
+const DeviceSetup = ({ route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const dispatchWrite = useWriteDispatch();
@@ -88,7 +88,9 @@ const DeviceSetup = () => {
       onSave={handleSave}
       isSaveVisible={device !== null}
     >
-      <DevicePicker selectedDevice={device} onSelect={handleSelect} />
+      {route.params?.isMountOnly ? null : (
+        <DevicePicker selectedDevice={device} onSelect={handleSelect} />
+      )}
       {device === null ? null : (
         <>
           <MountHeightCard />

@@ -49,6 +49,7 @@ const ManualEntry = ({ route }) => {
         />
         <DateField
           name="date"
+          profile={profile}
           label={t('record.date')}
           hint={t('manualEntry.dateHint')}
         />

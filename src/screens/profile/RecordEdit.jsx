@@ -11,7 +11,7 @@ import { useFormatter } from '../../context/FormatterContext';
 import { getIsoDate, getTimeOfDay } from '../../rules/dates';
 import { resolveEditedHeightCm } from '../../rules/heightInput';
 import { resolveEditedTimestamp } from '../../rules/history';
-import { useWriteDispatch } from '../../store/hooks';
+import { useProfile, useWriteDispatch } from '../../store/hooks';
 import { editRecord, removeRecord } from '../../store/records/recordThunks';
 import RecordTimeField from './components/RecordTimeField';
 
@@ -27,6 +27,8 @@ const RecordEdit = ({ route }) => {
     time: getTimeOfDay(record.measuredAt),
     profileId,
   });
+
+  const owner = useProfile(form.watch('profileId'));
 
   const handleSave = values =>
     dispatchWrite(
@@ -56,7 +58,12 @@ const RecordEdit = ({ route }) => {
           label={t('record.height')}
           rangeMm={HEIGHT_RANGE_MM}
         />
-        <DateField name="date" label={t('record.date')} dependentField="time" />
+        <DateField
+          name="date"
+          label={t('record.date')}
+          profile={owner}
+          dependentField="time"
+        />
         <RecordTimeField />
         <ProfileField label={t('record.owner')} />
       </Card>

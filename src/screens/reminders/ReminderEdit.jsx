@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Field from '../../components/form/Field';
 import FormPage from '../../components/form/FormPage';
 import ProfileField from '../../components/form/ProfileField';
 import TimePicker from '../../components/form/TimePicker';
 import { useFormPage } from '../../components/form/useFormPage';
+import { faTrashCan } from '../../constants/icons';
 import { useWriteDispatch } from '../../store/hooks';
 import { removeReminder } from '../../store/reminders/reminderThunks';
 import WeekdaysField from './components/WeekdaysField';
@@ -35,6 +38,7 @@ const ReminderEdit = ({ route }) => {
   const saveReminder = useSaveReminder();
   const reminder = route.params?.reminder;
   const form = useFormPage(reminder ?? NEW_REMINDER);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const handleDelete = async () => {
     if (await dispatchWrite(removeReminder(reminder.id))) {
@@ -62,9 +66,18 @@ const ReminderEdit = ({ route }) => {
         <Button
           label={t('action.delete')}
           variant="dangerOutline"
-          onPress={handleDelete}
+          onPress={() => setIsConfirming(true)}
         />
       ) : null}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon={faTrashCan}
+        title={t('reminderForm.deleteTitle')}
+        message={t('reminderForm.deleteMessage')}
+        confirmLabel={t('action.delete')}
+        onConfirm={handleDelete}
+      />
     </FormPage>
   );
 };

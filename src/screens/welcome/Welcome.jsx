@@ -29,12 +29,12 @@ const Welcome = ({ navigation }) => {
   const [stepIndex, setStepIndex] = useState(0);
 
   const finishOnboarding = async routeNames => {
-    if (await dispatchWrite(saveSettings({ onboardingDone: true }))) {
-      navigation.reset({
-        index: routeNames.length - 1,
-        routes: routeNames.map(name => ({ name })),
-      });
-    }
+    // A failed write is reported, and only means that Welcome shows again.
+    await dispatchWrite(saveSettings({ onboardingDone: true }));
+    navigation.reset({
+      index: routeNames.length - 1,
+      routes: routeNames.map(name => ({ name })),
+    });
   };
 
   const showNextStep = () => {

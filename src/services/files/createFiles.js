@@ -1,5 +1,5 @@
 /** @returns {import('./Files').Files} */
-export const createFiles = ({ fs, share }) => {
+export const createFiles = ({ fs, platform, share }) => {
   // The share library's FileProvider covers the cache, not documents.
   const cacheDirectory = `${fs.CachesDirectoryPath}/csv`;
 
@@ -13,7 +13,8 @@ export const createFiles = ({ fs, share }) => {
       type: 'text/csv',
       failOnCancel: false,
     });
-    return success ? 'shared' : 'cancelled';
+    // On Android the library reports most completed shares as cancelled.
+    return success || platform.OS === 'android' ? 'shared' : 'cancelled';
   };
 
   // Of the library's calls, only copyFile resolves both an iOS bookmark and an

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import DoubleTapGuard from '../../components/DoubleTapGuard';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {
@@ -74,19 +75,21 @@ const FloatingBar = ({ navigation, currentRoute }) => {
         style={SHADOWS.floating}
       />
       <View className="flex-1 flex-row">{LEFT_TABS.map(renderTab)}</View>
-      <Touchable
-        label={t('action.measure')}
-        onPress={() => navigation.navigate(ROUTES.MEASURE)}
-        className="items-center gap-0.5 pb-3"
-      >
-        <View
-          className="h-[62px] w-[62px] items-center justify-center rounded-full border-4 border-card bg-primary"
-          style={SHADOWS.card}
+      <DoubleTapGuard>
+        <Touchable
+          label={t('action.measure')}
+          onPress={() => navigation.navigate(ROUTES.MEASURE)}
+          className="items-center gap-0.5 pb-3"
         >
-          <Icon icon={faRulerVertical} tone="onPrimary" size={28} />
-        </View>
-        <BarLabel text={t('action.measure')} tone="primaryText" />
-      </Touchable>
+          <View
+            className="h-[62px] w-[62px] items-center justify-center rounded-full border-4 border-card bg-primary"
+            style={SHADOWS.card}
+          >
+            <Icon icon={faRulerVertical} tone="onPrimary" size={28} />
+          </View>
+          <BarLabel text={t('action.measure')} tone="primaryText" />
+        </Touchable>
+      </DoubleTapGuard>
       <View className="flex-1 flex-row">{RIGHT_TABS.map(renderTab)}</View>
     </View>
   );

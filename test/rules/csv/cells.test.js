@@ -124,8 +124,12 @@ describe('numbers without a unit', () => {
     expect(readHeights(heights).people[0].records[0].heightCm).toBe(expectedCm);
   });
 
-  it.each([[[42, 44, 45, 145]], [[18, 78, 80, 82]]])(
-    '%j raise a question, because one typo must not decide',
+  it.each([
+    [[42, 44, 45, 145]],
+    [[18, 78, 80, 82]],
+    [[34, 37.5, 102, 109, 115]],
+  ])(
+    '%j raise a question, because they may mix units or hold a typo',
     heights => {
       expect(readHeights(heights).question.type).toBe('unit');
     },

@@ -105,6 +105,12 @@ describe('a refusal', () => {
     ['notUtf8', decodeAsUtf8('Name;Größe', 'latin1')],
     ['notUtf8', decodeAsUtf8('name,date', 'utf16le')],
     ['strayQuote', 'name,date,cm\n"Ada,2025-03-14,112\nBen,2025-03-14,130'],
+    ['severalTables', 'Date,Ada,,Date,Ben\n2024-05-01,102,,2021-12-01,128'],
+    [
+      'severalTables',
+      'Ada,\nDate,cm\n2024-05-01,102\nBen,\nDate,cm\n2024-05-01,143',
+    ],
+    ['severalTables', 'Date,Ada\n2024-05-01,102\nDate,Ben\n2024-05-01,143'],
     ['noDates', 'name,height\nAda,112'],
     ['noHeights', 'name,date,weight\nAda,2025-03-14,41'],
     ['tooManyRows', `name,date,cm${'\nAda,2025-03-14,112'.repeat(100001)}`],

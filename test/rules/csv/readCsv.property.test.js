@@ -58,8 +58,9 @@ describe('readCsv', () => {
   });
 
   it('turns each row into either a storable record or a problem', () => {
-    const textArbitrary = cellArbitrary.filter(cell =>
-      /^[ !#-:<-~]*$/.test(cell),
+    // Without quotes, delimiters or a second header, which refuse the whole file.
+    const textArbitrary = cellArbitrary.filter(
+      cell => cell !== 'date' && /^[ !#-:<-~]*$/.test(cell),
     );
     const rowsArbitrary = fc.array(fc.tuple(textArbitrary, textArbitrary), {
       minLength: 1,

@@ -84,17 +84,6 @@ const FamilyComparison = ({ allLines }) => {
         onChange={handlePeriodChange}
       />
       <Card className="">{renderChart()}</Card>
-      <View className="flex-row flex-wrap gap-2">
-        {lines.map(({ profile, records }) => (
-          <LegendToggle
-            key={profile.id}
-            profile={profile}
-            records={records}
-            isShown={!hiddenIds.includes(profile.id)}
-            onPress={() => setHiddenIds(toggleItem(hiddenIds, profile.id))}
-          />
-        ))}
-      </View>
       <RowGroup>
         <ListRow
           title={t('family.byAge')}
@@ -108,6 +97,17 @@ const FamilyComparison = ({ allLines }) => {
           }
         />
       </RowGroup>
+      <View className="flex-row flex-wrap gap-2">
+        {lines.map(({ profile, records }) => (
+          <LegendToggle
+            key={profile.id}
+            profile={profile}
+            records={records}
+            isShown={!hiddenIds.includes(profile.id)}
+            onPress={() => setHiddenIds(toggleItem(hiddenIds, profile.id))}
+          />
+        ))}
+      </View>
     </>
   );
 };

@@ -29,7 +29,7 @@ const DeviceStatusChip = () => {
       label={t('home.deviceStatus', { status: statusText })}
       onPress={() => navigation.navigate(ROUTES.DEVICE_SETUP)}
       containerClassName="-my-1 min-h-11 self-start py-1.5"
-      className={`flex-row items-center gap-2 rounded-full px-3 ${surface}`}
+      className={`min-h-8 flex-row items-center gap-2 rounded-full px-3 ${surface}`}
     >
       <Icon icon={faCircle} tone={tone} size={9} />
       <AppText variant="captionStrong" tone={tone}>

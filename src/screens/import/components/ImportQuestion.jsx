@@ -41,6 +41,9 @@ const ImportQuestion = ({ question }) => {
         leading: <Avatar profile={profile} size={40} />,
       };
     }
+    if (type === 'person') {
+      return { title: t('profileForm.addTitle') };
+    }
     if (type === 'dateOrder') {
       return { title: formatDate(getLocalTimestamp(isoDate), 'long') };
     }

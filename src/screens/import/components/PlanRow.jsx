@@ -7,12 +7,16 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { faCircleCheck, faCircleMinus } from '../../../constants/icons';
 import { useFormatter } from '../../../context/FormatterContext';
+import { getIsoDate, isBeforeBirth } from '../../../rules/dates';
 
 /** One person in the review: what the file adds for them, and whether to take it. */
 const PlanRow = ({ entry, isIncluded, onPress }) => {
   const { t } = useTranslation();
   const { formatDate, formatHeight } = useFormatter();
   const { profile, isNew, measurements, duplicateCount } = entry;
+  const startsBeforeBirth =
+    measurements.length > 0 &&
+    isBeforeBirth(getIsoDate(measurements[0].measuredAt), profile);
 
   const formatSpan = formatRecord =>
     [...new Set([measurements[0], measurements.at(-1)].map(formatRecord))].join(
@@ -56,6 +60,11 @@ const PlanRow = ({ entry, isIncluded, onPress }) => {
             {detail}
           </AppText>
         ))}
+        {startsBeforeBirth ? (
+          <AppText variant="captionStrong" tone="caution">
+            {t('import.beforeBirth')}
+          </AppText>
+        ) : null}
       </View>
       <Icon
         icon={isIncluded ? faCircleCheck : faCircleMinus}

@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import { useFormatter } from '../../../context/FormatterContext';
@@ -7,8 +8,17 @@ import Caption from './Caption';
 
 const ChangeSummary = ({ measurement, previous, isChild }) => {
   const { t } = useTranslation();
-  const { formatChange, formatShortDate, formatTime } = useFormatter();
+  const { formatChange, formatDate, formatShortDate, formatTime } =
+    useFormatter();
 
+  if (previous === null && !isToday(measurement.measuredAt)) {
+    return (
+      <Caption
+        title={formatDate(measurement.measuredAt, 'long')}
+        message={t('measure.earliest')}
+      />
+    );
+  }
   if (previous === null) {
     return (
       <Caption

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import Dialog from '../../../components/Dialog';
+import ConfirmDialog from '../../../components/ConfirmDialog';
 import { useDeletionDialog } from '../../../components/useDeletionDialog';
 import { faTrashCan } from '../../../constants/icons';
 
@@ -10,11 +10,6 @@ const DeleteProfileButton = ({ profile, onConfirm }) => {
     profile.id,
   );
 
-  const handleConfirm = () => {
-    closeDialog();
-    onConfirm();
-  };
-
   return (
     <>
       <Button
@@ -22,20 +17,16 @@ const DeleteProfileButton = ({ profile, onConfirm }) => {
         variant="dangerOutline"
         onPress={openDialog}
       />
-      <Dialog
+      <ConfirmDialog
         isOpen={isOpen}
         onClose={closeDialog}
         icon={faTrashCan}
-        tone="danger"
+
         title={t('profileForm.delete.title', { name: profile.name })}
         message={t('profileForm.delete.message', { count: recordCount })}
-      >
-        <Button
-          label={t('action.delete')}
-          variant="danger"
-          onPress={handleConfirm}
-        />
-      </Dialog>
+        confirmLabel={t('action.delete')}
+        onConfirm={onConfirm}
+      />
     </>
   );
 };

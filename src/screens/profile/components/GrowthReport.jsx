@@ -6,9 +6,9 @@ import Card from '../../../components/Card';
 import AgeChart from '../../../components/chart/AgeChart';
 import StatTile from '../../../components/StatTile';
 import { useFormatter } from '../../../context/FormatterContext';
-import { filterSinceBirth } from '../../../rules/chart/ageAxis';
 import {
   computePercentile,
+  filterOnTables,
   roundPercentile,
 } from '../../../rules/growth/percentile';
 import { formatPercentile } from '../formatPercentile';
@@ -20,13 +20,10 @@ const GrowthReport = ({ profile, history }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
   const lines = useMemo(
-    () => [{ profile, records: filterSinceBirth(history, profile.birthDate) }],
+    () => [{ profile, records: filterOnTables(history, profile.birthDate) }],
     [history, profile],
   );
-  const [firstRecord] = lines[0].records;
-  const isOnTables =
-    firstRecord !== undefined &&
-    computePercentile(profile, firstRecord) !== null;
+  const isOnTables = lines[0].records.length > 0;
   const latest = history.at(-1);
   const percentile = computePercentile(profile, latest);
 

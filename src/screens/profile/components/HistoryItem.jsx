@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import ChangeBadge from '../../../components/ChangeBadge';
 import HeightText from '../../../components/HeightText';
@@ -14,6 +14,7 @@ import { removeRecord } from '../../../store/records/recordThunks';
 import { joinDetails } from '../../../utils/joinDetails';
 import SwipeRow from './SwipeRow';
 
+const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
 const SOURCE_ICONS = { device: faWifi, manual: faPen };
 
 /** A record's row, under its date when `headingHeight` is not 0. */
@@ -28,6 +29,7 @@ const HistoryItem = ({
   const navigation = useNavigation();
   const dispatchWrite = useWriteDispatch();
   const { formatRelativeLongDate, formatTime } = useFormatter();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View>
@@ -60,10 +62,18 @@ const HistoryItem = ({
             )}
           </AppText>
         </View>
-        {previous ? (
-          <ChangeBadge fromCm={previous.heightCm} toCm={record.heightCm} />
-        ) : null}
-        <HeightText heightCm={record.heightCm} variant="heading" />
+        <View
+          className={
+            fontScale > MAX_SINGLE_LINE_FONT_SCALE
+              ? 'items-end'
+              : 'flex-row items-center gap-2'
+          }
+        >
+          {previous ? (
+            <ChangeBadge fromCm={previous.heightCm} toCm={record.heightCm} />
+          ) : null}
+          <HeightText heightCm={record.heightCm} variant="heading" />
+        </View>
       </SwipeRow>
     </View>
   );

@@ -12,6 +12,7 @@ const ActionButton = ({ action: { label, icon, surface }, onPress }) => (
   <Touchable
     label={label}
     onPress={onPress}
+    isStretched
     containerClassName="flex-1"
     className={`items-center justify-center gap-0.5 rounded-card ${surface}`}
   >

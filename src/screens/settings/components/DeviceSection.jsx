@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import BatteryLevel from '../../../components/BatteryLevel';
-import Button from '../../../components/Button';
-import Dialog from '../../../components/Dialog';
+import ConfirmDialog from '../../../components/ConfirmDialog';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import {
@@ -35,10 +34,8 @@ const DeviceSection = () => {
 
   const openSetup = () => navigation.navigate(ROUTES.DEVICE_SETUP);
 
-  const handleForget = () => {
-    setIsConfirming(false);
-    dispatchWrite(forgetDevice());
-  };
+  const openMountSetup = () =>
+    navigation.navigate(ROUTES.DEVICE_SETUP, { isMountOnly: true });
 
   if (device === null) {
     return (
@@ -72,7 +69,7 @@ const DeviceSection = () => {
           icon={faArrowsUpDown}
           title={t('device.mountHeight')}
           value={formatHeight(mountHeightCm)}
-          onPress={openSetup}
+          onPress={openMountSetup}
         />
         <SettingRow
           icon={faCrosshairs}
@@ -80,7 +77,7 @@ const DeviceSection = () => {
           value={
             calibratedAt === null ? null : formatRelativeDate(calibratedAt)
           }
-          onPress={openSetup}
+          onPress={openMountSetup}
         />
         <SettingRow
           icon={faLinkSlash}
@@ -88,20 +85,16 @@ const DeviceSection = () => {
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      <Dialog
+      <ConfirmDialog
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         icon={faLinkSlash}
         tone="caution"
         title={t('settings.forget.title', { name })}
         message={t('settings.forget.message')}
-      >
-        <Button
-          label={t('settings.forget.confirm')}
-          variant="danger"
-          onPress={handleForget}
-        />
-      </Dialog>
+        confirmLabel={t('settings.forget.confirm')}
+        onConfirm={() => dispatchWrite(forgetDevice())}
+      />
     </Section>
   );
 };

@@ -30,6 +30,7 @@ const DisplaySection = () => {
           title={t('settings.units')}
           control={
             <SegmentedControl
+              isCompact
               label={t('settings.units')}
               options={[
                 { value: 'cm', label: t('unit.cm') },

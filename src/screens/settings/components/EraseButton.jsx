@@ -72,7 +72,8 @@ const EraseButton = () => {
         <Button
           label={t('settings.erase.confirm')}
           variant="danger"
-          onPress={isExporting ? undefined : handleErase}
+          isBusy={isExporting}
+          onPress={handleErase}
         />
       </Dialog>
     </>

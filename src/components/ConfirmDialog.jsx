@@ -1,0 +1,24 @@
+import Button from './Button';
+import Dialog from './Dialog';
+
+/** A Dialog that closes before `onConfirm` runs, so a failure notice is not covered. */
+const ConfirmDialog = ({
+  confirmLabel,
+  onConfirm,
+  children,
+  ...dialogProps
+}) => {
+  const handleConfirm = () => {
+    dialogProps.onClose();
+    onConfirm();
+  };
+
+  return (
+    <Dialog tone="danger" {...dialogProps}>
+      {children}
+      <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
+    </Dialog>
+  );
+};
+
+export default ConfirmDialog;
