@@ -23,6 +23,7 @@ module.exports = {
   silent: true,
   // With a cold cache, a file's first test also transpiles the screens.
   testTimeout: 180000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -8,7 +8,8 @@ module.exports = defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/test-results',
   fullyParallel: true,
-  workers: '75%',
+  // The tests mostly wait, so three share two cores well.
+  workers: 3,
   timeout: 90000,
   expect: { timeout: 15000 },
   reporter: 'list',

@@ -60,7 +60,10 @@ export const settleDateOrder = (dates, { isKorean, answer }) => {
       date =>
         countDistinctDates(listInterpretations(date, orders)) === distinctCount,
     );
-  const example = answer === undefined && (findDateWith(3) ?? findDateWith(2));
+  const example =
+    answer === undefined &&
+    orders.length > 1 &&
+    (findDateWith(3) ?? findDateWith(2));
   if (example) {
     return {
       question: {

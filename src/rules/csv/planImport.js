@@ -1,9 +1,9 @@
-import { v5 as createNamedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNamedUuid } from 'uuid';
 import { getLocalIsoString } from '../dates';
 import { pickProfileColor } from '../profile';
 
 // Changing it would make files that were imported before look new.
-const RECORD_ID_NAMESPACE = '7d1f0c52-5b0e-4a43-9c7e-3f6a8b2d41e9';
+const RECORD_ID_NAMESPACE = parseUuid('7d1f0c52-5b0e-4a43-9c7e-3f6a8b2d41e9');
 
 /** Keys a record by person, height, and local time to the day or the second. */
 const getContentKeys = (profileId, { heightCm, measuredAt }) => {
