@@ -69,6 +69,13 @@ for (const platform of ['android', 'ios']) {
   if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`${bundlePath} is ${size} bytes, over ${MAX_BUNDLE_BYTES}`);
   }
-  compileBytecode(bundlePath);
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, compiled by Hermes`);
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB`);
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${platform}: not compiled; hermesc has no linux-${process.arch} build`,
+    );
+  } else {
+    compileBytecode(bundlePath);
+    console.log(`${platform}: compiled to Hermes bytecode`);
+  }
 }
