@@ -54,6 +54,18 @@ describe('manual entry', () => {
     expectText(message);
   });
 
+  it('keeps the day picked at 23:50 in UTC-3', async () => {
+    setTimeZone('America/Sao_Paulo');
+    jest.setSystemTime(new Date('2027-06-10T23:50-03:00'));
+    const controls = await openManualEntry();
+    await typeText('Height', '68');
+    await pressControl('Date, Today');
+    await pressControl('10');
+    await pressControl('Save');
+    const [{ measuredAt }] = (await controls.dump()).measurements;
+    expect(new Date(measuredAt).toDateString()).toBe('Thu Jun 10 2027');
+  });
+
   it('blocks a date before birth', async () => {
     await openManualEntry();
     await typeText('Height', '50');
