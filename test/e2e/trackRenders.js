@@ -24,6 +24,11 @@ export const trackRenders = excludedName => {
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true,
     inject: () => 1,
-    onCommitFiberRoot: (_rendererId, root) => visitFiber(root.current),
+    onCommitFiberRoot: (_rendererId, root) => {
+      // The control panel is a second React root, which re-renders on a timer.
+      if (root.containerInfo.id === 'app') {
+        visitFiber(root.current);
+      }
+    },
   };
 };
