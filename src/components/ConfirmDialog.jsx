@@ -5,6 +5,7 @@ import Dialog from './Dialog';
 const ConfirmDialog = ({
   confirmLabel,
   onConfirm,
+  isBusy,
   children,
   ...dialogProps
 }) => {
@@ -16,7 +17,12 @@ const ConfirmDialog = ({
   return (
     <Dialog tone="danger" {...dialogProps}>
       {children}
-      <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
+      <Button
+        label={confirmLabel}
+        variant="danger"
+        isBusy={isBusy}
+        onPress={handleConfirm}
+      />
     </Dialog>
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Dialog from '../../../components/Dialog';
+import ConfirmDialog from '../../../components/ConfirmDialog';
 import { useDeletionDialog } from '../../../components/useDeletionDialog';
 import { faTrashCan } from '../../../constants/icons';
 import { ROUTES } from '../../../constants/routes';
@@ -35,7 +35,6 @@ const EraseButton = () => {
   };
 
   const handleErase = async () => {
-    closeDialog();
     if (await dispatchWrite(eraseAllData())) {
       navigation.reset({ index: 0, routes: [{ name: ROUTES.WELCOME }] });
     }
@@ -48,11 +47,13 @@ const EraseButton = () => {
         variant="dangerOutline"
         onPress={openDialog}
       />
-      <Dialog
+      <ConfirmDialog
         isOpen={isOpen}
         onClose={closeDialog}
         icon={faTrashCan}
-        tone="danger"
+        confirmLabel={t('settings.erase.confirm')}
+        onConfirm={handleErase}
+        isBusy={isExporting}
         title={t('settings.erase.title')}
         message={t('settings.erase.message', {
           people: t('count.people', { count: profileCount }),
@@ -69,13 +70,7 @@ const EraseButton = () => {
           isBusy={isExporting}
           onPress={handleExport}
         />
-        <Button
-          label={t('settings.erase.confirm')}
-          variant="danger"
-          isBusy={isExporting}
-          onPress={handleErase}
-        />
-      </Dialog>
+      </ConfirmDialog>
     </>
   );
 };
